@@ -1,0 +1,41 @@
+import {defineConfig} from 'vitest/config';
+
+const withDatabase = ['{server,platform}/src/**/*.test.ts'];
+const globalSetup = ['kit/src/testing/cluster-setup.ts'];
+const patience = {
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: {poll: {timeout: 20_000}},
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {test: {name: 'rules', include: ['core/src/**/*.test.ts'], ...patience}},
+      {
+        test: {
+          name: 'pglite',
+          include: withDatabase,
+          env: {TEST_ENGINE: 'pglite'},
+          ...patience,
+        },
+      },
+      {
+        test: {
+          name: 'postgres',
+          include: [...withDatabase, '{kit,cli}/src/**/*.test.ts'],
+          globalSetup,
+          ...patience,
+        },
+      },
+      {
+        test: {
+          name: 'e2e',
+          include: ['e2e/**/*.test.ts'],
+          globalSetup,
+          ...patience,
+        },
+      },
+    ],
+  },
+});
