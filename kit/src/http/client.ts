@@ -1,0 +1,125 @@
+import {problemSchema, Refusal} from '@guiche/core/contract/problem';
+import {
+  TIMEOUT_MS,
+  urlOf,
+  type Route,
+  type RouteInput,
+  type RouteOutput,
+} from '@guiche/core/contract/route';
+import {Agent, request} from 'undici';
+import {requireHttps} from '../tls/loopback';
+import {verifiedTls} from '../tls/trust';
+
+export const MAX_ANSWER_BYTES = 25 * 1024 * 1024;
+
+export interface ClientSettings {
+  baseUrl: string;
+  /** What the operator calls `baseUrl`, for the message that refuses it. */
+  settingName: string;
+  headers?: Record<string, string>;
+  privateCa?: string;
+  timeoutMs?: number;
+}
+
+export type Call = <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  headers?: Record<string, string>,
+) => Promise<RouteOutput<R>>;
+
+interface Answer {
+  status: number;
+  contentType: string;
+  bytes: Buffer;
+}
+
+const agents = new Map<string | undefined, Agent>();
+
+function agentFor(privateCa: string | undefined): Agent {
+  const agent =
+    agents.get(privateCa) ??
+    new Agent({
+      connect: verifiedTls(privateCa),
+      maxResponseSize: MAX_ANSWER_BYTES,
+    });
+  agents.set(privateCa, agent);
+  return agent;
+}
+
+function jsonOf({bytes}: Answer): unknown {
+  try {
+    return JSON.parse(bytes.toString());
+  } catch {
+    return undefined;
+  }
+}
+
+function refusalOf(answer: Answer): Refusal {
+  const problem = problemSchema.safeParse(jsonOf(answer));
+  if (problem.success) {
+    const {code, type: _, title: __, status: ___, ...extras} = problem.data;
+    return new Refusal(code, extras);
+  }
+  return new Refusal(
+    answer.status >= 500 ? 'platform_unreachable' : 'platform_invalid',
+    {detail: `HTTP ${answer.status} without a known problem code`},
+  );
+}
+
+function outputOf({response}: Route, answer: Answer): unknown {
+  if (answer.status >= 300) throw refusalOf(answer);
+  if (!response) return undefined;
+  if (response === 'file') {
+    return {name: 'file', contentType: answer.contentType, bytes: answer.bytes};
+  }
+  const parsed = response.safeParse(jsonOf(answer));
+  if (parsed.success) return parsed.data;
+  const faults = parsed.error.issues
+    .slice(0, 5)
+    .map(({path, message}) => `${path.join('.') || 'body'}: ${message}`);
+  throw new Refusal('platform_invalid', {detail: faults.join('; ')});
+}
+
+/**
+ * Calls core's routes over verified TLS, following no redirect. Every failure
+ * is a Refusal: the other side's own, platform_unreachable or platform_invalid.
+ */
+export function createClient(settings: ClientSettings): Call {
+  const {href} = requireHttps(settings.baseUrl, settings.settingName);
+  const base = href.replace(/\/$/, '');
+
+  async function exchange(
+    route: Route,
+    input: Parameters<typeof urlOf>[1] & {body?: unknown},
+    headers: Record<string, string> | undefined,
+  ): Promise<Answer> {
+    const answer = await request(base + urlOf(route, input), {
+      method: route.method,
+      dispatcher: agentFor(settings.privateCa),
+      signal: AbortSignal.timeout(settings.timeoutMs ?? TIMEOUT_MS),
+      headers: {
+        ...(route.body && {'content-type': 'application/json'}),
+        ...settings.headers,
+        ...headers,
+      },
+      body: route.body && JSON.stringify(input.body),
+    });
+    return {
+      status: answer.statusCode,
+      contentType: String(
+        answer.headers['content-type'] ?? 'application/octet-stream',
+      ),
+      bytes: Buffer.from(await answer.body.arrayBuffer()),
+    };
+  }
+
+  return async (route, input, headers) => {
+    const answer = await exchange(route, input as never, headers).catch(
+      (error: NodeJS.ErrnoException) => {
+        const detail = typeof error.code === 'string' ? error.code : error.name;
+        throw new Refusal('platform_unreachable', {detail});
+      },
+    );
+    return outputOf(route, answer) as never;
+  };
+}
