@@ -48,7 +48,12 @@ const missingFromHermes = [
 ].map(entry => ({...entry, message: 'Hermes lacks it, or it varies by OS.'}));
 
 export default defineConfig(
-  {ignores: ['**/{dist,.data,.expo,.cache}/', 'app/{android,ios}/']},
+  {
+    ignores: [
+      '**/{dist,.data,.expo,.cache}/',
+      'app/{android,ios,src/generated}/',
+    ],
+  },
   js.configs.recommended,
   tseslint.configs.recommended,
   {

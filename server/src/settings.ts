@@ -18,6 +18,12 @@ export interface ServerSettings {
   info: ServerInfo;
   /** The app's web build, served at `/`. */
   webFolder?: string;
+  /** Lets a web build that has this Sentry DSN past the CSP. */
+  sentryDsn?: string;
+  /** Where Prometheus reads, apart from the public port. */
+  metrics?: ListenSettings;
+  /** Holds readiness back while the demo fills its cities. */
+  isPrepared?: () => boolean;
   platformTimeoutMs?: number;
   /** `manual` leaves scheduled jobs to `jobs.run`, for tests with a clock. */
   schedule: 'automatic' | 'manual';

@@ -11,6 +11,7 @@ export const PROBLEMS = {
   too_large: [413, 'The request is too large'],
   rate_limited: [429, 'Too many attempts; try again later'],
   internal_error: [500, 'Something went wrong on our side'],
+  not_ready: [503, 'The server is not ready; try again'],
   mail_unavailable: [503, 'The e-mail could not be sent; try again'],
 
   cpf_taken: [409, 'This CPF already has an account'],
