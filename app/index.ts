@@ -1,0 +1,5 @@
+import './src/config/no-eval';
+import {registerRootComponent} from 'expo';
+import {App} from './src/App';
+
+registerRootComponent(App);

@@ -1,0 +1,18 @@
+import {deleteFiles} from '@/services/device/files';
+import {accountSlice} from './account/slice';
+import {clockSlice} from './clock/slice';
+import {recordsSlice} from './records/slice';
+import {persisted, transient} from './slice-kinds';
+import {syncSlice} from './sync/slice';
+
+/** Every slice that the wipe resets, with the fields that outlive a restart. */
+export const slices = {
+  account: persisted(accountSlice, ['snapshot', 'stamp']),
+  clock: persisted(clockSlice, ['offsetMs']),
+  // Saved one city and collection at a time, by records/persistence.ts.
+  records: transient(recordsSlice),
+  sync: persisted(syncSlice, ['currentAt']),
+};
+
+/** What the wipe clears outside the store. Each step must be repeatable. */
+export const wipeSteps: (() => Promise<unknown>)[] = [() => deleteFiles()];
