@@ -1,0 +1,54 @@
+import type {Query} from './readings';
+import type {IndexedService} from './service-index';
+import {BONUS, TRUST} from './weights';
+import type {Word} from './words';
+
+/**
+ * How closely a service is phrased like the query, beyond holding its words.
+ * It reads whole texts, so only the best few candidates are put through it.
+ */
+export function phrasingOf({
+  words,
+  readings,
+}: Query): (entry: IndexedService) => number {
+  const positions = new Map<string, number>();
+  for (const {start, terms, trust} of readings) {
+    if (trust < TRUST.secondTypo) continue;
+    for (const term of terms)
+      if (!positions.has(term)) positions.set(term, start);
+  }
+  const isAsked = ({term}: Word): boolean => positions.has(term);
+
+  function pairShare(texts: Word[][]): number {
+    const pairs = new Set<number>();
+    for (const text of texts) {
+      let previous: number | undefined;
+      for (const {term} of text) {
+        const position = positions.get(term);
+        if (previous !== undefined && position === previous + 1)
+          pairs.add(previous);
+        previous = position;
+      }
+    }
+    return pairs.size / Math.max(1, words.length - 1);
+  }
+
+  return ({title, keywords, description}) => {
+    const named = [title, ...keywords].flat();
+    const sameForms = words.filter(({form}) =>
+      named.some(word => word.form === form),
+    );
+    const isKeyword = keywords.some(
+      keyword => keyword.length === words.length && keyword.every(isAsked),
+    );
+    return (
+      1 +
+      (BONUS.titleShare * title.filter(isAsked).length) /
+        Math.max(1, title.length) +
+      (BONUS.sameForms * sameForms.length) / words.length +
+      BONUS.titlePairs * pairShare([title]) +
+      BONUS.textPairs * pairShare([title, ...keywords, description]) +
+      BONUS.wholeKeyword * Number(isKeyword)
+    );
+  };
+}
