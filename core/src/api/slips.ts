@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {instant} from '../contract/fields';
 import {route} from '../contract/route';
 import {MAX_DEBTS_PER_SLIP} from '../records/taxes';
 import {fileRoute, idParams} from './files';
@@ -25,7 +26,10 @@ export const getSlip = route({
   summary: 'One slip, checked with the city when it answers',
   access: 'device',
   params: idParams,
-  response: citizenRecords.slips,
+  response: citizenRecords.slips.extend({
+    /** Null when the city did not answer in time, so the slip is as last seen. */
+    checkedAt: instant.nullable(),
+  }),
 });
 
 export const getSlipPdf = fileRoute('/slips/:id/pdf', 'A payable slip on A4');
