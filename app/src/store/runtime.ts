@@ -73,6 +73,10 @@ export async function openRuntime(backend: Backend): Promise<Runtime> {
       const {createSyncer} = await import('./sync/syncer');
       return (syncer ??= createSyncer(store, services.call));
     },
+    async flush(): Promise<void> {
+      await persistor.flush();
+      await vault.settled();
+    },
     async clearCache(): Promise<void> {
       await persistor.flush();
       await vault.clear();

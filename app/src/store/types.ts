@@ -13,6 +13,8 @@ export type RootState = {
 
 export interface ThunkTools extends Services {
   syncer(): Promise<Syncer>;
+  /** Resolves when every change so far is in storage. */
+  flush(): Promise<void>;
   /** Removes the cache and its key, once pending saves are done. */
   clearCache(): Promise<void>;
 }

@@ -1,11 +1,15 @@
 import type {SealedStorage} from '@/services/device/storage';
 
+export interface Vault extends SealedStorage {
+  settled(): Promise<void>;
+}
+
 /**
  * The cache's storage. Changes apply in order, so nothing asked before a wipe
  * lands after it. A value that cannot be read or saved is dropped, and sync
  * fetches it again.
  */
-export function createVault(storage: SealedStorage): SealedStorage {
+export function createVault(storage: SealedStorage): Vault {
   let changes = Promise.resolve();
 
   function inTurn(change: () => Promise<void>): Promise<void> {
@@ -25,6 +29,7 @@ export function createVault(storage: SealedStorage): SealedStorage {
     setItem: (key, text) =>
       inTurn(() => storage.setItem(key, text).catch(() => drop(key))),
     removeItem: key => inTurn(() => drop(key)),
+    settled: () => changes,
     keys: () => storage.keys().catch(() => []),
     clear: () => inTurn(() => storage.clear()),
   };

@@ -1,0 +1,57 @@
+import {useEffect, useState, type ReactNode} from 'react';
+import {AppFrame} from '@/components/organisms/AppFrame';
+import {RuntimeProvider} from '@/hooks/services';
+import {setLanguage} from '@/i18n/i18n';
+import {RootNavigator} from '@/navigation/RootNavigator';
+import {backend} from '@/services/backend';
+import {reportCrash, startCrashReports} from '@/services/crashes/reporting';
+import {selectLanguage, type LanguageChoice} from '@/store/display/slice';
+import {openRuntime, type Runtime} from '@/store/runtime';
+import {watch} from '@/store/watch';
+
+function applyLanguage(choice: LanguageChoice): void {
+  void setLanguage(choice === 'system' ? null : choice);
+}
+
+async function start(): Promise<Runtime> {
+  startCrashReports();
+  const runtime = await openRuntime(backend);
+  applyLanguage(selectLanguage(runtime.store.getState()));
+  watch(runtime.store, selectLanguage, applyLanguage);
+  return runtime;
+}
+
+// Begun before the first render, so the cache is read while fonts load.
+const starting = start();
+
+/** Not `use(starting)`: React holds a suspended tree back for up to 300 ms. */
+function useRuntime(): Runtime | undefined {
+  const [runtime, setRuntime] = useState<Runtime>();
+  useEffect(() => {
+    starting.then(setRuntime, error =>
+      setRuntime(() => {
+        throw error;
+      }),
+    );
+  }, []);
+  return runtime;
+}
+
+function Root(): ReactNode {
+  const runtime = useRuntime();
+  useEffect(() => runtime?.goLive(), [runtime]);
+  if (!runtime) return null;
+  return (
+    <RuntimeProvider runtime={runtime}>
+      <RootNavigator />
+    </RuntimeProvider>
+  );
+}
+
+export function App(): ReactNode {
+  return (
+    <AppFrame onError={reportCrash}>
+      <Root />
+    </AppFrame>
+  );
+}
