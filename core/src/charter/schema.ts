@@ -4,6 +4,8 @@ import {CHANNEL_KINDS, CHANNEL_NAMES, channelKindOf} from './channels';
 import {daysOf, deadline, settleDeadline} from './deadline';
 
 export const MAX_SERVICES = 5000;
+/** A charter travels whole, and a phone keeps it. */
+export const MAX_CHARTER_CHARACTERS = 8_000_000;
 
 /** What the app itself can do for the citizen. */
 export const SERVICE_ACTIONS = ['second_copy', 'certificate'] as const;
@@ -49,7 +51,7 @@ export const charterService = z.object({
   id: typedText(200)
     .min(1, 'required')
     // These cannot be a segment of the service's public address.
-    .refine(id => !/^\.\.?$/.test(id), 'invalid'),
+    .refine(id => !/^\.\.?$|[\ud800-\udfff]/.test(id), 'invalid'),
   title: typedText(300).min(1, 'required'),
   description: typedText(20_000),
   requirements: textList(4000, 200),
@@ -128,6 +130,10 @@ export const charterInput = z.object({
   services: z
     .array(serviceInput)
     .max(MAX_SERVICES)
+    .refine(
+      services => JSON.stringify(services).length <= MAX_CHARTER_CHARACTERS,
+      `The limit is ${MAX_CHARTER_CHARACTERS} characters.`,
+    )
     .superRefine((services, context) => {
       const seen = new Set<string>();
       services.forEach(({id}, index) => {

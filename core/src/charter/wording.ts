@@ -42,6 +42,10 @@ export const CHARTER_WORDS = {
 
 export type CharterWords = typeof CHARTER_WORDS;
 
+export const COMMITMENTS_SHOWN = Object.keys(
+  CHARTER_WORDS.commitments,
+) as (keyof Commitments)[];
+
 export function deadlineText(
   deadline: Deadline,
   words: CharterWords = CHARTER_WORDS,
