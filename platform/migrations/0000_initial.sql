@@ -15,6 +15,12 @@ CREATE TABLE "certificates" (
 	CONSTRAINT "certificates_ibgeCode_document_requestId_unique" UNIQUE("ibge_code","document","request_id")
 );
 --> statement-breakpoint
+CREATE TABLE "charters" (
+	"ibge_code" text PRIMARY KEY NOT NULL,
+	"content" json NOT NULL,
+	"updated_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cities" (
 	"ibge_code" text PRIMARY KEY NOT NULL,
 	"settings" jsonb NOT NULL,
