@@ -1,0 +1,81 @@
+import {type ReactElement, type ReactNode, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {space} from '@/theme/tokens';
+import {Stack} from '../atoms/Stack';
+import {Banner} from './Banner';
+import {EmptyState, type Props as EmptyProps} from './EmptyState';
+import {Loading} from './Loading';
+import {type Refreshable, useRefreshControl} from './refresh-control';
+
+export interface Props<Item> extends Refreshable {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement | null;
+  keyOf?: (item: Item) => string;
+  loading?: boolean;
+  error?: string | null;
+  onRetry?: () => void;
+  empty: EmptyProps;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onEndReached?: () => void;
+}
+
+const idOf = (item: unknown): string => (item as {id: string}).id;
+
+export function List<Item>(props: Props<Item>): ReactElement {
+  const {items, renderItem, keyOf = idOf, error, onRetry, header} = props;
+  const {t} = useTranslation();
+  const retry = onRetry && {label: t('retry'), onPress: onRetry};
+  const render = useCallback(
+    ({item}: {item: Item}) => renderItem(item),
+    [renderItem],
+  );
+
+  function placeholder(): ReactElement {
+    if (!error)
+      return props.loading ? <Loading /> : <EmptyState {...props.empty} />;
+    return (
+      <EmptyState
+        icon="sync-problem"
+        tone="overdue"
+        title={t('loadFailed')}
+        message={error}
+        action={retry}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={render}
+      keyExtractor={keyOf}
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          {!!error && items.length > 0 && (
+            <Banner tone="danger" message={error} action={retry} />
+          )}
+        </Stack>
+      }
+      ListEmptyComponent={placeholder()}
+      ListFooterComponent={props.footer ? <>{props.footer}</> : null}
+      refreshControl={useRefreshControl(props)}
+      onEndReached={props.onEndReached}
+      // Small batches keep each task short on a slow phone.
+      initialNumToRender={8}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: space.lg, paddingTop: space.md, gap: space.sm},
+});

@@ -1,0 +1,111 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {IconName} from '@/theme/icons';
+import {scaled} from '@/theme/text-scale';
+import {size, space} from '@/theme/tokens';
+import {fontFamily} from '@/theme/typography';
+import {Icon} from '../atoms/Icon';
+import {IconTile} from '../atoms/IconTile';
+import {Text} from '../atoms/Text';
+import {type Props as TouchableProps, Touchable} from '../atoms/Touchable';
+
+export interface Props extends Pick<
+  TouchableProps,
+  'role' | 'checked' | 'disabled' | 'expanded'
+> {
+  title: string;
+  subtitle?: string;
+  detail?: string;
+  icon?: IconName;
+  /** An amount or a badge. It moves under the text when both do not fit. */
+  trailing?: ReactNode;
+  /** In place of the chevron. */
+  accessory?: ReactNode;
+  /** Set on every row of a list that marks some, such as unread messages. */
+  bold?: boolean;
+  danger?: boolean;
+  label?: string;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function Row({
+  title,
+  subtitle,
+  detail,
+  icon,
+  trailing,
+  accessory,
+  bold,
+  danger,
+  label = [title, subtitle, detail].filter(Boolean).join(', '),
+  onPress,
+  children,
+  ...state
+}: Props): ReactElement {
+  const weight = bold ? styles.bold : styles.regular;
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={danger ? 'overdue' : undefined} />}
+      <View style={styles.middle}>
+        <View style={styles.texts}>
+          <Text
+            variant="strong"
+            tone={danger ? 'overdue' : 'text'}
+            style={bold !== undefined && weight}>
+            {title}
+          </Text>
+          {[subtitle, detail].map(
+            (line, index) =>
+              !!line && (
+                <Text key={index} variant="small" tone="secondary">
+                  {line}
+                </Text>
+              ),
+          )}
+          {children}
+        </View>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      {accessory ?? (onPress && <Icon name="chevron-right" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      {...state}
+      label={label}
+      onPress={onPress}
+      feedback="tint"
+      style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: scaled(size.textBlock),
+    gap: space.xs,
+  },
+  trailing: {maxWidth: '100%'},
+  bold: {fontFamily: fontFamily.bold},
+  regular: {fontFamily: fontFamily.regular},
+});

@@ -1,0 +1,5 @@
+export interface Action {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}

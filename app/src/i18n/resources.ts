@@ -1,0 +1,51 @@
+import {en as accountEn} from './locales/account/en';
+import {pt as accountPt} from './locales/account/pt';
+import {en as charterEn} from './locales/charter/en';
+import {pt as charterPt} from './locales/charter/pt';
+import {en as citiesEn} from './locales/cities/en';
+import {pt as citiesPt} from './locales/cities/pt';
+import {en as commonEn} from './locales/common/en';
+import {pt as commonPt} from './locales/common/pt';
+import {en as debtsEn} from './locales/debts/en';
+import {pt as debtsPt} from './locales/debts/pt';
+import {en as fieldsEn} from './locales/fields/en';
+import {pt as fieldsPt} from './locales/fields/pt';
+import {en as homeEn} from './locales/home/en';
+import {pt as homePt} from './locales/home/pt';
+import {en as privacyEn} from './locales/privacy/en';
+import {pt as privacyPt} from './locales/privacy/pt';
+import {en as problemsEn} from './locales/problems/en';
+import {pt as problemsPt} from './locales/problems/pt';
+import {en as settingsEn} from './locales/settings/en';
+import {pt as settingsPt} from './locales/settings/pt';
+import {en as slipsEn} from './locales/slips/en';
+import {pt as slipsPt} from './locales/slips/pt';
+
+export const resources = {
+  pt: {
+    account: accountPt,
+    charter: charterPt,
+    cities: citiesPt,
+    common: commonPt,
+    debts: debtsPt,
+    fields: fieldsPt,
+    home: homePt,
+    privacy: privacyPt,
+    problems: problemsPt,
+    settings: settingsPt,
+    slips: slipsPt,
+  },
+  en: {
+    account: accountEn,
+    charter: charterEn,
+    cities: citiesEn,
+    common: commonEn,
+    debts: debtsEn,
+    fields: fieldsEn,
+    home: homeEn,
+    privacy: privacyEn,
+    problems: problemsEn,
+    settings: settingsEn,
+    slips: slipsEn,
+  },
+};

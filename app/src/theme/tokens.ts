@@ -1,0 +1,39 @@
+export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+
+export const radius = {
+  chip: 6,
+  field: 10,
+  card: 16,
+  sheet: 24,
+  round: 999,
+} as const;
+
+export const size = {
+  hairline: 1,
+  ring: 2,
+  indicator: 3,
+  dot: 10,
+  iconSmall: 18,
+  icon: 24,
+  iconLarge: 32,
+  chip: 36,
+  tile: 44,
+  touch: 48,
+  control: 52,
+  tabBar: 60,
+  mark: 64,
+  emblem: 72,
+  skeleton: 88,
+  /** The narrowest that a block of text gets before its neighbour wraps. */
+  textBlock: 112,
+  donut: 136,
+  qr: 240,
+  /** The app's width on a desktop. */
+  column: 440,
+} as const;
+
+export const motion = {press: 100, transition: 220, pressScale: 0.97} as const;
+
+export const opacity = {disabled: 0.45, faint: 0.6} as const;
+
+export type Space = keyof typeof space;
