@@ -1,7 +1,15 @@
 import type {Device, User} from '@guiche/core/api/account';
 import {Refusal} from '@guiche/core/contract/problem';
 import type {Db} from '@guiche/kit/database/types';
-import {and, eq, isNotNull, isNull, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {devices, users, type Account} from './tables';
 
 type DeviceRow = typeof devices.$inferSelect;
@@ -32,13 +40,19 @@ export async function lockCpf(tx: Db, cpf: string): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(${cpf}::bigint)`);
 }
 
+export interface Holder extends Account {
+  boundDeviceId: string | null;
+}
+
+/** The one confirmed account of a CPF. */
 export async function holderOf(
   db: Db,
   cpf: string,
-): Promise<Account | undefined> {
+): Promise<Holder | undefined> {
   const [holder] = await db
-    .select()
+    .select({...getTableColumns(users), boundDeviceId: devices.deviceId})
     .from(users)
+    .leftJoin(devices, activeDeviceOf(users.id))
     .where(and(eq(users.cpf, cpf), isNotNull(users.confirmedAt), notLeaving));
   return holder;
 }
@@ -47,7 +61,9 @@ export function unconfirmedWith(cpf: string): SQL | undefined {
   return and(eq(users.cpf, cpf), isNull(users.confirmedAt));
 }
 
-export function activeDeviceOf(userId: string): SQL | undefined {
+export function activeDeviceOf(
+  userId: string | typeof users.id,
+): SQL | undefined {
   return and(eq(devices.userId, userId), eq(devices.active, true));
 }
 
@@ -69,4 +85,18 @@ export function toUser(account: Account): User {
 
 export function toDevice({name, platform, boundAt}: DeviceRow): Device {
   return {name, platform, boundAt: boundAt.toISOString()};
+}
+
+export async function storePushToken(
+  db: Db,
+  userId: string,
+  pushToken: string | null,
+  /** Leaves it alone unless this is the bound device. */
+  deviceId?: string,
+): Promise<void> {
+  const same = deviceId ? eq(devices.deviceId, deviceId) : undefined;
+  await db
+    .update(devices)
+    .set({pushToken})
+    .where(and(activeDeviceOf(userId), same));
 }

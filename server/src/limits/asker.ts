@@ -23,12 +23,19 @@ export function networkOf({ip}: FastifyRequest): string {
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
-export function askerOf(request: FastifyRequest, trusted = false): Asker {
+export function askerOf(
+  request: FastifyRequest,
+  boundDeviceId?: string | null,
+): Asker {
   const device = deviceIdOf(request);
   if (!device) {
     throw new Refusal('invalid_request', {
       detail: 'Send X-Device-Id, a UUID that this installation keeps.',
     });
   }
-  return {network: networkOf(request), device, trusted};
+  return {
+    network: networkOf(request),
+    device,
+    trusted: device === boundDeviceId,
+  };
 }
