@@ -51,6 +51,14 @@ CREATE TABLE "feeds" (
 	"pruned_through" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imports" (
+	"ibge_code" text NOT NULL,
+	"kind" text NOT NULL,
+	"as_of" date NOT NULL,
+	"full_as_of" date,
+	CONSTRAINT "imports_ibge_code_kind_pk" PRIMARY KEY("ibge_code","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"ibge_code" text NOT NULL,
 	"id" uuid NOT NULL,
