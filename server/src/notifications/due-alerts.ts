@@ -1,0 +1,89 @@
+import type {Debt} from '@guiche/core/api/records';
+import {isRefusal} from '@guiche/core/contract/problem';
+import {dayIn, type Day} from '@guiche/core/dates/day';
+import {alertDayOf} from '@guiche/core/notifications/due-alert';
+import {rowsOf, type Db} from '@guiche/kit/database/types';
+import {sql, type SQL} from 'drizzle-orm';
+import type {ServerContext} from '../context';
+import {municipalities} from '../municipalities/tables';
+import {hasIdIn, takeTurn} from '../records/rows';
+import {records} from '../records/tables';
+import {createNotification} from './create';
+
+interface Candidate {
+  linkId: string;
+  userId: string;
+  leadDays: number;
+}
+
+/** Narrows the search in `records r`; `alertDayOf` has the last word. */
+function unalertedWithin(today: Day, leadDays: SQL): SQL {
+  return sql`r.collection = 'debts' and r.status = 'pending' and not r.alerted
+    and r.sort_key between ${today}
+      and to_char(${today}::text::date + ${leadDays}, 'YYYY-MM-DD')`;
+}
+
+/** One alert for each due date, and each debt in only one alert, ever. */
+async function alertLink(
+  tx: Db,
+  {linkId, leadDays}: Candidate,
+  today: Day,
+  createdAt: Date,
+): Promise<string[]> {
+  await takeTurn(tx, {linkId, collection: 'debts'});
+  const rows = await rowsOf<{shown: string}>(
+    tx,
+    sql`select r.shown from records r where r.link_id = ${linkId}
+          and ${unalertedWithin(today, sql`${leadDays}::int`)}
+        order by r.sort_key, r.id`,
+  );
+  const debts = rows
+    .map(({shown}) => JSON.parse(shown) as Debt)
+    .filter(debt => alertDayOf(debt, leadDays, today) === today);
+  const created: string[] = [];
+  for (const dueDate of new Set(debts.map(debt => debt.dueDate))) {
+    const recordIds = debts
+      .filter(debt => debt.dueDate === dueDate)
+      .map(({id}) => id);
+    await tx.update(records).set({alerted: true}).where(hasIdIn(recordIds));
+    const alert = {linkId, recordIds, dueDate, createdAt};
+    created.push(await createNotification(tx, {...alert, kind: 'due_soon'}));
+  }
+  return created;
+}
+
+async function alertCity(
+  {db, clock, realtime}: ServerContext,
+  municipalityId: string,
+  today: Day,
+): Promise<void> {
+  const candidates = await rowsOf<Candidate>(
+    db,
+    sql`select l.id as "linkId", l.user_id as "userId", p.alert_lead_days as "leadDays"
+        from links l join prefs p on p.user_id = l.user_id and p.notify_debts
+        where l.municipality_id = ${municipalityId} and exists (
+          select from records r where r.link_id = l.id
+            and ${unalertedWithin(today, sql`p.alert_lead_days::int`)})`,
+  );
+  for (const candidate of candidates) {
+    const created = await db
+      .transaction(tx => alertLink(tx, candidate, today, clock()))
+      .catch((error: unknown) => {
+        // Unlinked since the search.
+        if (isRefusal(error, 'not_found')) return [];
+        throw error;
+      });
+    for (const notificationId of created) {
+      realtime.emit(candidate.userId, 'new-item', {notificationId});
+    }
+  }
+}
+
+export async function sendDueAlerts(context: ServerContext): Promise<void> {
+  const {id, profile} = municipalities;
+  const cities = await context.db.select({id, profile}).from(municipalities);
+  for (const city of cities) {
+    const today = dayIn(city.profile.timeZone, context.clock());
+    await alertCity(context, city.id, today);
+  }
+}
