@@ -184,10 +184,10 @@ CREATE TABLE "records" (
 CREATE TABLE "pulls" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"municipality_id" text NOT NULL,
+	"lane" text NOT NULL,
 	"link_id" uuid,
-	"collection" text NOT NULL,
+	"topic" text NOT NULL,
 	"platform_ids" text[],
-	"urgent" boolean DEFAULT false NOT NULL,
 	"queued_at" timestamp with time zone NOT NULL,
 	"not_before" timestamp with time zone,
 	"failures" integer DEFAULT 0 NOT NULL
@@ -224,6 +224,6 @@ CREATE INDEX "access_records_at_index" ON "legal"."access_records" USING btree (
 CREATE INDEX "erasures_waiting" ON "erasures" USING btree ("requested_at") WHERE erased_at is null;--> statement-breakpoint
 CREATE INDEX "socket_tickets_session_id_index" ON "socket_tickets" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "records_listing" ON "records" USING btree ("link_id","collection","sort_key","id");--> statement-breakpoint
-CREATE INDEX "records_to_alert" ON "records" USING btree ("sort_key") WHERE collection = 'debts' and status = 'pending' and not alerted;--> statement-breakpoint
-CREATE INDEX "pulls_municipality_id_urgent_id_index" ON "pulls" USING btree ("municipality_id","urgent","id");--> statement-breakpoint
-CREATE INDEX "pulls_link_id_collection_index" ON "pulls" USING btree ("link_id","collection");
+CREATE INDEX "pulls_municipality_id_lane_id_index" ON "pulls" USING btree ("municipality_id","lane","id");--> statement-breakpoint
+CREATE INDEX "pulls_link_id_topic_index" ON "pulls" USING btree ("link_id","topic");--> statement-breakpoint
+CREATE INDEX "pulls_failing" ON "pulls" USING btree ("link_id") WHERE failures > 0;
