@@ -14,6 +14,8 @@ interface Entry {
 interface Reading {
   words: string[];
   joined: string;
+  /** The words that a name must have: all but "de", "da" and the like. */
+  needed: string[];
   state?: string;
 }
 
@@ -37,27 +39,30 @@ function wordsOf(text: string): string[] {
   return fold(text).match(/[a-z0-9]+/g) ?? [];
 }
 
+function readingOf(words: string[], state?: string): Reading {
+  const needed = words.filter(word => !PARTICLE.test(word));
+  return {words, joined: words.join(''), needed, state};
+}
+
 function readingsOf(query: string, states: Set<string>): Reading[] {
   const words = wordsOf(query).map(word => ABBREVIATIONS.get(word) ?? word);
-  const state = words.at(-1)?.toUpperCase() ?? '';
-  const name = words.slice(0, -1);
-  return [
-    ...(words.length > 0 ? [{words, joined: words.join('')}] : []),
-    ...(states.has(state) ? [{words: name, joined: name.join(''), state}] : []),
-  ];
+  const last = words.at(-1)?.toUpperCase();
+  if (!last) return [];
+  const inState = states.has(last) ? [readingOf(words.slice(0, -1), last)] : [];
+  return [...inState, readingOf(words)];
 }
 
 /** Lower is better. */
-function distance(entry: Entry, {words, joined, state}: Reading): number {
+function distance(entry: Entry, {joined, needed, state}: Reading): number {
   if (state && state !== entry.place.state) return MISMATCH;
   if (joined === entry.joined || joined === entry.place.ibgeCode) return 0;
   // "ac" alone is more likely the start of a name than all of Acre.
-  if (words.length === 0) return 3;
+  if (joined === '') return 3;
   if (entry.joined.startsWith(joined)) return 1;
-  const found = (word: string): boolean =>
-    entry.words.some(own => own.startsWith(word));
-  const needed = words.filter(word => !PARTICLE.test(word));
-  return needed.length > 0 && needed.every(found) ? 2 : MISMATCH;
+  for (const word of needed) {
+    if (!entry.words.some(own => own.startsWith(word))) return MISMATCH;
+  }
+  return needed.length > 0 ? 2 : MISMATCH;
 }
 
 function typosAllowed(term: string): number {
@@ -93,17 +98,16 @@ export function createPlaceSearch(places: readonly Place[]): PlaceSearch {
 
   return (query, isAvailable) => {
     const readings = readingsOf(query, states);
-    const matches = entries.flatMap(entry => {
-      const rank = Math.min(...readings.map(one => distance(entry, one)));
-      if (rank === MISMATCH) return [];
-      return {
-        place: entry.place,
-        rank,
-        later: Number(!isAvailable(entry.place)),
-      };
-    });
+    const matches: {place: Place; rank: number; later: number}[] = [];
+    for (const entry of entries) {
+      let rank = MISMATCH;
+      for (const one of readings) rank = Math.min(rank, distance(entry, one));
+      if (rank === MISMATCH) continue;
+      const {place} = entry;
+      matches.push({place, rank, later: Number(!isAvailable(place))});
+    }
     if (matches.length === 0) {
-      return [...new Set(readings.reverse().flatMap(misspelt))];
+      return [...new Set(readings.flatMap(misspelt))];
     }
     return matches
       .sort((a, b) => a.rank - b.rank || a.later - b.later)
