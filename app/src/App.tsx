@@ -5,19 +5,15 @@ import {setLanguage} from '@/i18n/i18n';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import {backend} from '@/services/backend';
 import {reportCrash, startCrashReports} from '@/services/crashes/reporting';
-import {selectLanguage, type LanguageChoice} from '@/store/display/slice';
+import {selectLanguage} from '@/store/display/slice';
 import {openRuntime, type Runtime} from '@/store/runtime';
 import {watch} from '@/store/watch';
-
-function applyLanguage(choice: LanguageChoice): void {
-  void setLanguage(choice === 'system' ? null : choice);
-}
 
 async function start(): Promise<Runtime> {
   startCrashReports();
   const runtime = await openRuntime(backend);
-  applyLanguage(selectLanguage(runtime.store.getState()));
-  watch(runtime.store, selectLanguage, applyLanguage);
+  setLanguage(selectLanguage(runtime.store.getState()));
+  watch(runtime.store, selectLanguage, setLanguage);
   return runtime;
 }
 
