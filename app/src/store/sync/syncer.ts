@@ -6,6 +6,7 @@ import {clockCorrected} from '../clock/slice';
 import {shelvesFilled} from '../records/slice';
 import {selectPhase} from '../session/selectors';
 import type {AppStore} from '../types';
+import {coalesced} from './coalesced';
 import {fetchShelf} from './fetch-shelf';
 import {outdatedShelves, type Outdated} from './outdated';
 import {checkFinished, citiesCaughtUp, cityFailed} from './slice';
@@ -14,18 +15,6 @@ const PARALLEL_LISTS = 4;
 
 export interface Syncer {
   run(): Promise<void>;
-}
-
-/** One run at a time; calls made meanwhile share the next. */
-function coalesced<T>(task: () => Promise<T>): () => Promise<T> {
-  let last: Promise<unknown> = Promise.resolve();
-  let next: Promise<T> | null = null;
-  return () =>
-    (next ??= last =
-      last.then(() => {
-        next = null;
-        return task();
-      })) as Promise<T>;
 }
 
 /**
