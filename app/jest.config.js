@@ -16,7 +16,7 @@ const SHIPPED_AS_ES_MODULES = [
 const projectFor = platform => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  roots: ['<rootDir>/src', '<rootDir>/plugins'],
+  roots: ['<rootDir>/src'],
   moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   transformIgnorePatterns: [
@@ -29,6 +29,9 @@ const projectFor = platform => ({
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://guiche.test';
 
 module.exports = {
-  projects: ['ios', 'android'].map(projectFor),
+  projects: [
+    ...['ios', 'android'].map(projectFor),
+    {displayName: 'prebuild', roots: ['<rootDir>/plugins'], transform: {}},
+  ],
   testTimeout: 120_000,
 };
