@@ -1,0 +1,84 @@
+import {readFile, stat} from 'node:fs/promises';
+import {zipSync} from 'fflate';
+import readXlsxFile from 'read-excel-file/node';
+import {refusal, Unreadable} from '../problems';
+import type {Row, Table} from './table';
+import {unpackXml} from './unpack';
+
+export const MAX_XLSX_MB = 10;
+const MAX_CELLS = 5_000_000;
+const USE_CSV = 'Save it as CSV, which has no limit.';
+const ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["'](?=([^<>]{0,200}\/>)?)/g;
+const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]{0,200}?\bt=)"e"/g;
+const UNCALCULATED_CELL =
+  /<c r="(\w+)"[^<>]*><f[^<>]*>(?:[^<]*<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
+function columnNumber(letters: string): number {
+  return [...letters].reduce(
+    (n, letter) => n * 26 + letter.charCodeAt(0) - 64,
+    0,
+  );
+}
+
+/** The reader fills the whole rectangle, so one far cell can cost gigabytes. */
+function areaOf(xml: string): number {
+  let rows = 0;
+  let columns = 1;
+  for (const [, letters = '', row, empty] of xml.matchAll(ADDRESS)) {
+    rows = Math.max(rows, Number(row));
+    if (!empty) columns = Math.max(columns, columnNumber(letters));
+  }
+  return rows * columns;
+}
+
+/** The reader takes a failed formula for an empty cell, and so for zero. */
+function withFailuresAsText(xml: string): string {
+  return xml
+    .replace(ERROR_CELL, '$1"str"')
+    .replace(UNCALCULATED_CELL, (cell, address) =>
+      cell.includes('t="str"')
+        ? cell
+        : `<c r="${address}" t="str"><v>#FORMULA!</v></c>`,
+    );
+}
+
+async function checkedWorkbook(path: string): Promise<Buffer> {
+  if ((await stat(path)).size > MAX_XLSX_MB * 2 ** 20) {
+    throw new Unreadable(`is larger than ${MAX_XLSX_MB} MB. ${USE_CSV}`);
+  }
+  const parts = await unpackXml(await readFile(path));
+  let cells = 0;
+  for (const [name, bytes] of Object.entries(parts)) {
+    const xml = Buffer.from(bytes).toString();
+    if (!xml.includes('sheetData')) continue;
+    cells += areaOf(xml);
+    parts[name] = Buffer.from(withFailuresAsText(xml));
+  }
+  if (cells > MAX_CELLS) {
+    throw new Unreadable(`spans more than ${MAX_CELLS} cells. ${USE_CSV}`);
+  }
+  // The library then sees exactly the bytes that were measured.
+  return Buffer.from(zipSync(parts, {level: 0}));
+}
+
+function* inBatches(rows: Row[]): Generator<Row[]> {
+  for (let at = 0; at < rows.length; at += 1000)
+    yield rows.slice(at, at + 1000);
+}
+
+export async function readXlsx(path: string): Promise<Table[]> {
+  try {
+    const sheets = await readXlsxFile(await checkedWorkbook(path));
+    return sheets.map(({sheet, data}) => ({
+      name: `${path} [${sheet}]`,
+      batches: inBatches(data as Row[]),
+    }));
+  } catch (error) {
+    throw refusal(
+      {file: path},
+      error instanceof Unreadable
+        ? error.message
+        : 'is damaged, has a password or is not an XLSX workbook. Save it again as XLSX or CSV.',
+    );
+  }
+}
