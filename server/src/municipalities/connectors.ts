@@ -32,8 +32,12 @@ export function createConnectors(
       .where(eq(municipalities.id, ibgeCode));
     if (!row) return null;
     const {sealedKey, ...city} = row;
-    const key = openKey(settings.secret, ibgeCode, sealedKey);
-    return {...city, call: platformClient(settings, row.platformUrl, key)};
+    // Opened only to call, so a key that will not open shows as a failed call.
+    const call: Call = async (...args) => {
+      const key = openKey(settings.secret, ibgeCode, sealedKey);
+      return platformClient(settings, row.platformUrl, key)(...args);
+    };
+    return {...city, call};
   }
 
   return {

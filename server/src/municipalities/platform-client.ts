@@ -3,6 +3,7 @@ import {
   Refusal,
   type ProblemCode,
 } from '@guiche/core/contract/problem';
+import {SetupError} from '@guiche/kit/config/setup-error';
 import {createClient, type Call} from '@guiche/kit/http/client';
 import type {ServerSettings} from '../settings';
 
@@ -47,6 +48,7 @@ export function platformClient(
 
 /** A short account of a failed call, free of personal data, for the operator. */
 export function faultOf(error: unknown): string {
+  if (error instanceof SetupError) return error.message;
   if (!isRefusal(error)) return 'internal_error';
   const {code, extras} = error;
   return (extras.detail ? `${code}: ${extras.detail}` : code).slice(0, 300);
