@@ -5,6 +5,7 @@ import {CITY_HALL_SEGMENT} from './compose-line';
 import {dayOfFactor} from './due-factor';
 import {readLine, type Line, type LineFault} from './read-line';
 import {readPix, type Pix, type PixFault} from './read-pix';
+import {sameIds} from './same-ids';
 import type {PaymentTrust} from './trust';
 
 export type SlipFault =
@@ -25,19 +26,6 @@ type CheckedSlip = Pick<
   Slip,
   'debtIds' | 'items' | 'amountCents' | 'dueDate' | 'pixCode' | 'barcodeLine'
 >;
-
-/** The same ids in any order, none of them repeated. */
-export function sameIds(
-  some: readonly string[],
-  others: readonly string[],
-): boolean {
-  const unique = new Set(some);
-  return (
-    unique.size === some.length &&
-    others.length === some.length &&
-    others.every(id => unique.delete(id))
-  );
-}
 
 export function checkParts(slip: CheckedSlip): SlipFault | null {
   const {items, amountCents} = slip;
