@@ -1,3 +1,5 @@
+import {debtFilterSlice} from '@/screens/Debts/filter-slice';
+import {slipNotesSlice} from '@/screens/Slips/slice';
 import {deleteFiles} from '@/services/device/files';
 import {accountSlice} from './account/slice';
 import {clockSlice} from './clock/slice';
@@ -9,8 +11,10 @@ import {syncSlice} from './sync/slice';
 export const slices = {
   account: persisted(accountSlice, ['snapshot', 'stamp']),
   clock: persisted(clockSlice, ['offsetMs']),
+  debtFilter: transient(debtFilterSlice),
   // Saved one city and collection at a time, by records/persistence.ts.
   records: transient(recordsSlice),
+  slipNotes: persisted(slipNotesSlice, ['notes', 'open']),
   sync: persisted(syncSlice, ['currentAt']),
 };
 
