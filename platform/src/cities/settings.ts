@@ -1,5 +1,10 @@
 import {typedText} from '@guiche/core/contract/fields';
 import {
+  bankField,
+  issuerCodeField,
+  pixKeyField,
+} from '@guiche/core/payments/trust';
+import {
   CERTIFICATE_TYPES,
   CITY_SERVICES,
   cityProfile,
@@ -10,16 +15,13 @@ const contact = typedText(300).nullable().default(null);
 const count = z.int().min(0).max(10_000);
 
 export const citySettings = z.object({
-  name: typedText(100).min(1),
+  name: typedText(100).regex(/[A-Za-z]/, 'needs a letter'),
   timeZone: cityProfile.shape.timeZone,
-  pixKey: typedText(77).min(1),
+  pixKey: pixKeyField,
   /** Assigned by FEBRABAN; it is not the IBGE code. */
-  issuerCode: z.string().regex(/^\d{4}$/, 'give the four digits'),
+  issuerCode: issuerCodeField,
   /** Composes 47-digit lines, which no bank pays, as none registered them. */
-  demoBankCode: z
-    .string()
-    .regex(/^\d{3}$/)
-    .optional(),
+  demoBankCode: bankField.optional(),
   /** The origin of the Guichê server, which is told when there are changes. */
   serverUrl: z.string().optional(),
   services: z.array(z.enum(CITY_SERVICES)).default([...CITY_SERVICES]),

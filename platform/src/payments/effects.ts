@@ -74,7 +74,7 @@ export async function reopen(
       left join slip_debts held
         on held.slip_id = ${payment.slipId} and held.debt_id = meant
       where debts.ibge_code = ${payment.ibgeCode} and debts.id = meant
-        and payment_id = ${payment.id}
+        and payment_id = ${payment.sameAs ?? payment.id}
       returning id`,
   );
   if (reopened.length === 0 || !payment.slipId) return;

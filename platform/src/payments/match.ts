@@ -2,45 +2,58 @@ import {dayIn} from '@guiche/core/dates/day';
 import {and, arrayOverlaps, eq, inArray, ne, or} from 'drizzle-orm';
 import type {CityWrite} from '../cities/write';
 import {debts, type DebtRow} from '../register/tables';
-import {slips} from '../slips/tables';
+import {liveSlipsOf} from '../slips/live';
+import {slips, type SlipRow} from '../slips/tables';
 import type {Charge} from './judge';
 import {payments, type Payment} from './tables';
 
-function debtsOf({tx, city}: CityWrite, ids: string[]): Promise<DebtRow[]> {
+export function debtsOf(
+  {tx, city}: CityWrite,
+  ids: string[],
+): Promise<DebtRow[]> {
   return tx
     .select()
     .from(debts)
     .where(and(eq(debts.ibgeCode, city.ibgeCode), inArray(debts.id, ids)));
 }
 
-/** A slip's codes name the charge before a debt's id does. */
-export async function chargeOf(
-  write: CityWrite,
-  {txid, barcode, debtId}: Payment,
-): Promise<Charge | undefined> {
+async function namedSlip(
+  {tx, city}: CityWrite,
+  {txid, barcode}: Payment,
+): Promise<SlipRow | undefined> {
   const codes = or(
     txid ? eq(slips.txid, txid.toUpperCase()) : undefined,
     barcode ? eq(slips.barcode, barcode) : undefined,
   );
-  const [slip] = codes
-    ? await write.tx
-        .select()
-        .from(slips)
-        .where(and(eq(slips.ibgeCode, write.city.ibgeCode), codes))
-    : [];
-  if (slip) {
-    const {amountCents, dueDate: payableUntil} = slip;
-    const held = await debtsOf(write, slip.debtIds);
-    return {slip, debts: held, amountCents, payableUntil};
+  if (!codes) return undefined;
+  const [slip] = await tx
+    .select()
+    .from(slips)
+    .where(and(eq(slips.ibgeCode, city.ibgeCode), codes));
+  return slip;
+}
+
+/** A slip's codes name the charge before a debt's id does. */
+export async function chargeOf(
+  write: CityWrite,
+  payment: Payment,
+): Promise<Charge | undefined> {
+  const ofSlip = async (slip: SlipRow): Promise<Charge> => ({
+    slip,
+    debts: await debtsOf(write, slip.debtIds),
+    amountCents: slip.amountCents,
+    payableUntil: slip.dueDate,
+  });
+  const named = await namedSlip(write, payment);
+  if (named) return ofSlip(named);
+  const [debt] = payment.debtId ? await debtsOf(write, [payment.debtId]) : [];
+  if (!debt) return undefined;
+  const [live] = await liveSlipsOf(write, [debt.id]);
+  if (live?.debtIds.length === 1 && live.amountCents === payment.amountCents) {
+    return ofSlip(live);
   }
-  const [debt] = debtId ? await debtsOf(write, [debtId]) : [];
-  return (
-    debt && {
-      debts: [debt],
-      amountCents: debt.amountCents,
-      payableUntil: debt.amountValidUntil,
-    }
-  );
+  const {amountCents, amountValidUntil: payableUntil} = debt;
+  return {debts: [debt], amountCents, payableUntil};
 }
 
 /** Whether a spreadsheet's row describes the bank's payment, or its share. */
@@ -49,8 +62,9 @@ async function describes(
   row: Payment,
   banked: Payment,
 ): Promise<boolean> {
-  if (row.slipId || banked.debtIds.length === 1) {
-    const sameSlip = !row.slipId || row.slipId === banked.slipId;
+  const namesSlip = row.slipId && (row.txid || row.barcode);
+  if (namesSlip || banked.debtIds.length === 1) {
+    const sameSlip = !namesSlip || row.slipId === banked.slipId;
     return sameSlip && row.amountCents === banked.amountCents;
   }
   const [slip] = await tx

@@ -1,0 +1,30 @@
+import {Refusal} from '@guiche/core/contract/problem';
+import type {CityService} from '@guiche/core/records/city';
+import {servicesOf} from '../cities/profile';
+import type {City} from '../cities/tables';
+import {writeCity, type CityWrite} from '../cities/write';
+import type {PlatformContext} from '../context';
+import {viewerOf} from '../people/viewer';
+import type {Reading} from './reading';
+
+/** A write made for a citizen. It reads inside its own transaction. */
+export type Acting = CityWrite & Reading;
+
+export function actFor<Result>(
+  context: PlatformContext,
+  {ibgeCode}: City,
+  personId: string,
+  work: (acting: Acting) => Promise<Result>,
+): Promise<Result> {
+  return writeCity(context, ibgeCode, async write => {
+    const viewer = await viewerOf(write.tx, ibgeCode, personId);
+    return work({...write, db: write.tx, viewer});
+  });
+}
+
+export function requireService(city: City, service: CityService): void {
+  if (!city.available) throw new Refusal('municipality_unavailable');
+  if (!servicesOf(city).includes(service)) {
+    throw new Refusal('service_not_offered');
+  }
+}

@@ -1,0 +1,96 @@
+import {and, eq, not, sql} from 'drizzle-orm';
+import {isoOrNull, within, type Lister} from '../connector/reading';
+import {documentsOf, heldRelationships, taxpayerAmong} from '../people/viewer';
+import {debts, offers, relationships} from './tables';
+
+// Versions rise across a whole city, so a record put together from several
+// rows takes the highest of theirs.
+
+export const listRelationships: Lister<'relationships'> = async (
+  {db, viewer},
+  slice,
+) => {
+  const owned = sql`lateral (
+    select array_agg(document) filter (where not withdrawn) as owners,
+      max(version) as version
+    from ownerships where ibge_code = ${viewer.ibgeCode}
+      and relationship_id = relationships.id
+      and document = any(${documentsOf(viewer)})) owned`;
+  const rows = await db
+    .select({
+      row: relationships,
+      owners: sql<string[]>`owned.owners`,
+      version: sql`owned.version`.mapWith(Number),
+    })
+    .from(relationships)
+    .innerJoin(owned, sql`true`)
+    .where(
+      and(
+        within(relationships, viewer, slice),
+        sql`${relationships.id} = any(${heldRelationships(viewer)})`,
+      ),
+    )
+    .orderBy(relationships.id)
+    .limit(slice.limit);
+  return rows.map(({row, owners, version}) => ({
+    ...row,
+    taxpayer: taxpayerAmong(viewer, owners),
+    version: Math.max(row.version, version, viewer.version),
+  }));
+};
+
+export const listDebts: Lister<'debts'> = async ({db, viewer}, slice) => {
+  const rows = await db
+    .select()
+    .from(debts)
+    .where(
+      and(
+        within(debts, viewer, slice),
+        not(debts.withdrawn),
+        sql`${debts.relationshipId} = any(${heldRelationships(viewer)})`,
+      ),
+    )
+    // An expression, or the planner may walk a million ids to find these few.
+    .orderBy(sql`${debts.id} || ''`)
+    .limit(slice.limit);
+  return rows.map(row => ({...row, paidAt: isoOrNull(row.paidAt)}));
+};
+
+/** An offer stands while all its instalments are open and it saves something. */
+export const listOffers: Lister<'offers'> = async (
+  {db, viewer, today},
+  slice,
+) => {
+  const open = sql`lateral (
+    select count(*) as count, sum(amount_cents) as cents,
+      max(version) as version,
+      least(min(amount_valid_until), offers.valid_until) as until
+    from debts where ibge_code = offers.ibge_code and id = any(offers.debt_ids)
+      and relationship_id = offers.relationship_id
+      and status = 'pending' and not withdrawn) open`;
+  const rows = await db
+    .select({
+      row: offers,
+      cents: sql`open.cents`.mapWith(Number),
+      version: sql`open.version`.mapWith(Number),
+      validUntil: sql<string>`to_char(open.until, 'YYYY-MM-DD')`,
+    })
+    .from(offers)
+    .innerJoin(open, eq(sql`open.count`, sql`cardinality(offers.debt_ids)`))
+    .where(
+      and(
+        within(offers, viewer, slice),
+        not(offers.withdrawn),
+        sql`${offers.relationshipId} = any(${heldRelationships(viewer)})`,
+        sql`open.until >= ${today} and open.cents > ${offers.amountCents}`,
+      ),
+    )
+    .orderBy(sql`${offers.id} || ''`)
+    .limit(slice.limit);
+  return rows.map(({row, cents, version, validUntil}) => ({
+    ...row,
+    validUntil,
+    savingCents: cents - row.amountCents,
+    version: Math.max(row.version, version),
+  }));
+};
