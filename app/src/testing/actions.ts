@@ -13,5 +13,5 @@ export async function press(
   role = 'button',
 ): Promise<void> {
   const target = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(target));
+  await act(async () => void fireEvent.press(target));
 }

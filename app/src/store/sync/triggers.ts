@@ -16,6 +16,8 @@ const SOCKET_GRACE_MS = 3000;
 
 const CHANNEL_EVENTS = [
   'connected',
+  // Finds out that the server is down, and polls where WebSocket is blocked.
+  'disconnected',
   'changed',
   'slip-paid',
   'new-item',
@@ -28,11 +30,9 @@ const countEdits = ({account, records}: RootState): number =>
 function syncOnEveryCue(store: AppStore, channel: Channel): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
-  let started = false;
   let stopped = false;
 
   async function sync(): Promise<void> {
-    started = true;
     clearTimeout(timer);
     await store.dispatch(syncNow());
     clearTimeout(timer);
@@ -48,9 +48,6 @@ function syncOnEveryCue(store: AppStore, channel: Channel): () => void {
 
   const stops = [
     ...CHANNEL_EVENTS.map(name => channel.on(name, sync)),
-    channel.on('disconnected', () => {
-      if (!started) void sync();
-    }),
     watch(store, countEdits, sync),
     watchForeground(resume),
     watchNetwork(connected => {
