@@ -24,8 +24,9 @@ export interface CityAccess {
 
 function checkSettings(input: unknown): CitySettings {
   const settings = checkInput(citySettings, input);
-  if (settings.serverUrl) requireHttps(settings.serverUrl, '--server-url');
-  return settings;
+  if (!settings.serverUrl) return settings;
+  const {origin} = requireHttps(settings.serverUrl, '--server-url');
+  return {...settings, serverUrl: origin};
 }
 
 export function listCities(db: Db): Promise<City[]> {

@@ -54,7 +54,7 @@ export function startHerald(
     server.calls += 1;
     try {
       const call = createClient({
-        baseUrl: serverUrl.replace(/\/$/, '') + API_PREFIX,
+        baseUrl: serverUrl + API_PREFIX,
         settingName: '--server-url',
         headers: {authorization: `Bearer ${server.key}`},
         privateCa,
