@@ -77,6 +77,13 @@ export async function reopen(
         and payment_id = ${payment.sameAs ?? payment.id}
       returning id`,
   );
+  if (payment.sameAs) {
+    const {ibgeCode, sameAs, resolvedAt, note} = payment;
+    await tx
+      .update(payments)
+      .set({state: 'rejected', resolvedAt, note})
+      .where(and(eq(payments.ibgeCode, ibgeCode), eq(payments.id, sameAs)));
+  }
   if (reopened.length === 0 || !payment.slipId) return;
   await tx
     .update(slips)

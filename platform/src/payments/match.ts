@@ -7,10 +7,7 @@ import {slips, type SlipRow} from '../slips/tables';
 import type {Charge} from './judge';
 import {payments, type Payment} from './tables';
 
-export function debtsOf(
-  {tx, city}: CityWrite,
-  ids: string[],
-): Promise<DebtRow[]> {
+function debtsOf({tx, city}: CityWrite, ids: string[]): Promise<DebtRow[]> {
   return tx
     .select()
     .from(debts)
@@ -19,9 +16,10 @@ export function debtsOf(
 
 async function namedSlip(
   {tx, city}: CityWrite,
-  {txid, barcode}: Payment,
+  {slipId, txid, barcode}: Payment,
 ): Promise<SlipRow | undefined> {
   const codes = or(
+    slipId ? eq(slips.id, slipId) : undefined,
     txid ? eq(slips.txid, txid.toUpperCase()) : undefined,
     barcode ? eq(slips.barcode, barcode) : undefined,
   );

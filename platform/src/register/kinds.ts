@@ -34,7 +34,7 @@ export const KINDS: Record<RegisterKind, Kind> = {
     table: register.people,
     keys: ['document'],
     holders: ['document'],
-    affects: COLLECTIONS,
+    affects: ['relationships', 'processes', 'signatures', 'messages'],
   },
   representations: {
     table: register.representations,

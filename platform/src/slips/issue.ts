@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {PlatformRecord} from '@guiche/core/connector/records';
 import {Refusal} from '@guiche/core/contract/problem';
-import {sameIds} from '@guiche/core/payments/check-slip';
+import {sameIds} from '@guiche/core/payments/same-ids';
 import {and, eq, inArray, sql} from 'drizzle-orm';
 import {requireService, type Acting} from '../connector/acting';
 import {readOne} from '../connector/reading';

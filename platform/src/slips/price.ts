@@ -2,7 +2,7 @@ import {Refusal} from '@guiche/core/contract/problem';
 import type {Day} from '@guiche/core/dates/day';
 import {slipObstacleOf} from '@guiche/core/debts/standing';
 import {sumCents} from '@guiche/core/money/cents';
-import {sameIds} from '@guiche/core/payments/check-slip';
+import {sameIds} from '@guiche/core/payments/same-ids';
 import {slipItem, type SlipItem} from '@guiche/core/records/taxes';
 import {and, eq, inArray, not, sql} from 'drizzle-orm';
 import type {Reading} from '../connector/reading';
