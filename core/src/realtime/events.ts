@@ -2,8 +2,11 @@ import * as z from 'zod';
 import {API_PREFIX} from '../api/prefix';
 import {COLLECTIONS} from '../records/collections';
 
-/** The handshake carries `auth: {ticket}`, over WebSocket only. */
-export const SOCKET_PATH = `${API_PREFIX}/socket`;
+/**
+ * The handshake carries `auth: {ticket}`, over WebSocket only. socket.io takes
+ * every request under this path, so no route may begin with it.
+ */
+export const SOCKET_PATH = `${API_PREFIX}/events`;
 
 /** Events carry a kind and ids, never personal data. The app then syncs. */
 export const socketEvents = {
