@@ -1,0 +1,88 @@
+import {
+  announceChanges,
+  searchMunicipalities,
+} from '@guiche/core/api/municipalities';
+import {newSecret} from '@guiche/kit/secrets';
+import {updateCity} from '@guiche/platform/cities/store';
+import {expect, test} from 'vitest';
+import {apiOf} from '../sync/testing/phone';
+import {ACRE, CAMPINAS} from '../sync/testing/rig';
+import {useRig} from '../sync/testing/use-rig';
+import {
+  listMunicipalities,
+  rotateMunicipalityKey,
+  saveMunicipality,
+} from './manage';
+import {municipalities} from './tables';
+
+const rig = await useRig();
+const {context, origin} = rig.server;
+const search = async q =>
+  (await apiOf(origin)(searchMunicipalities, {query: {q}})).items;
+const announce = (ibgeCode, key) =>
+  apiOf(origin, {authorization: `Bearer ${key}`})(announceChanges, {
+    params: {ibgeCode},
+  });
+
+test('anyone can ask whether a city is available', async () => {
+  expect((await search()).map(city => city.id)).toEqual([CAMPINAS, ACRE]);
+  expect((await search('Campinas/SP'))[0]).toMatchObject({
+    id: CAMPINAS,
+    available: true,
+  });
+  expect(await search('sao joao dalianca')).toMatchObject([
+    {state: 'GO', available: false, profile: null},
+  ]);
+});
+
+test('availability follows the platform', async () => {
+  await updateCity(rig.platform.context, CAMPINAS, {available: false});
+  await expect.poll(search).toMatchObject([{id: ACRE}]);
+  await updateCity(rig.platform.context, CAMPINAS, {available: true});
+  await expect.poll(search).toHaveLength(2);
+});
+
+test('a key is neither stored in the clear nor listed, and serves one city', async () => {
+  const {key} = rig.acre;
+  const stored = await context.db.select().from(municipalities);
+  expect(
+    JSON.stringify([stored, await listMunicipalities(context)]),
+  ).not.toContain(key);
+  await announce(ACRE, key);
+  await expect(announce(CAMPINAS, key)).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
+
+test('a wrong code, key or address saves nothing and says why', async () => {
+  const save = (change, access = context) =>
+    expect(saveMunicipality(access, {...rig.acre, ...change})).rejects;
+  await save({ibgeCode: '9999999'}).toThrow('IBGE lists no');
+  await save({ibgeCode: '3550308'}).toThrow(`the key belongs to ${ACRE}`);
+  await save({key: 'wrong'}).toThrow('unauthenticated');
+  await save({platformUrl: 'http://example.com'}).toThrow('https://');
+  rig.relay.hold(/./, Infinity);
+  const settings = {...context.settings, platformTimeoutMs: 200};
+  await save({}, {...context, settings}).toThrow('platform_unreachable');
+  expect(await listMunicipalities(context)).toHaveLength(2);
+});
+
+test('a rotated key ends the fault and the old key', async () => {
+  const key = newSecret();
+  const acre = async () => {
+    await context.jobs.run('feeds');
+    return (await listMunicipalities(context))[1];
+  };
+  await updateCity(rig.platform.context, ACRE, {key});
+  await expect
+    .poll(acre)
+    .toMatchObject({
+      reachable: false,
+      lastFault: expect.stringContaining('unauthenticated'),
+    });
+  await rotateMunicipalityKey(context, ACRE, key);
+  await expect.poll(acre).toMatchObject({reachable: true, lastFault: null});
+  await expect(announce(ACRE, rig.acre.key)).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
