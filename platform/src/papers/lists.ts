@@ -17,10 +17,12 @@ function addressee(
 
 export const listInvoices: Lister<'invoices'> = ({db, viewer}, slice) => {
   // One short index scan per taxpayer and side, however many invoices follow.
+  // Written as a range, or the planner may walk the whole city's ids instead.
   const nextBy = (side: PgColumn): SQL => sql`(
     select id from invoices
-    where ${within(invoices, viewer, slice)} and ${side} = holder
-    order by id limit ${slice.limit})`;
+    where ${within(invoices, viewer, {...slice, cursor: undefined})}
+      and (${side}, id) > (holder, ${slice.cursor ?? ''}) and ${side} <= holder
+    order by ${side}, id limit ${slice.limit})`;
   const ids = sql`array(
     select distinct id from unnest(${documentsOf(viewer)}) holder, lateral (
       ${nextBy(invoices.issuerDoc)} union all ${nextBy(invoices.takerDoc)}) next

@@ -1,7 +1,6 @@
 import {rowsOf} from '@guiche/kit/database/types';
 import {and, eq, ne, sql} from 'drizzle-orm';
 import type {CityWrite} from '../cities/write';
-import {announce, type Touched} from '../feed/audience';
 import {AMOUNT_COLUMNS} from '../register/kinds';
 import {retireSlipsOf} from '../slips/retire';
 import {slipDebts, slips, type SlipRow} from '../slips/tables';
@@ -89,41 +88,4 @@ export async function reopen(
     .update(slips)
     .set({state: 'expired', retiredBy: 'review', paidAt: null, version})
     .where(eq(slips.id, payment.slipId));
-}
-
-/** After any step of a payment: marks what is under review, and tells. */
-export async function publish(
-  write: CityWrite,
-  payment: Payment,
-): Promise<void> {
-  const {tx, version} = write;
-  if (payment.state === 'review') {
-    await retireSlipsOf(write, payment.debtIds, 'review');
-  }
-  const touched = await rowsOf<Touched>(
-    tx,
-    sql`
-      update debts set version = ${version}, under_review = exists(
-        select from payments where ibge_code = debts.ibge_code
-          and state = 'review' and debt_ids @> array[debts.id])
-      where ibge_code = ${payment.ibgeCode}
-        and id = any(${sql.param(payment.debtIds)}::text[])
-      returning id, relationship_id as "relationshipId"`,
-  );
-  const ownSlip = await tx
-    .update(slips)
-    .set({version})
-    .where(eq(slips.id, payment.slipId ?? ''))
-    .returning({id: slips.id, document: slips.document});
-  const offers = await rowsOf<Touched>(
-    tx,
-    sql`
-      select id, relationship_id as "relationshipId" from offers
-      where ibge_code = ${payment.ibgeCode}
-        and relationship_id = any(${sql.param(touched.map(debt => debt.relationshipId))}::text[])
-        and debt_ids && ${sql.param(payment.debtIds)}::text[]`,
-  );
-  await announce(write, {topics: ['slips'], urgent: true}, ownSlip);
-  await announce(write, {topics: ['debts'], urgent: true}, touched);
-  await announce(write, {topics: ['offers'], urgent: true}, offers);
 }

@@ -57,7 +57,7 @@ test.each(['/webhooks/bank', '/webhooks/bank/pix'])(
   '%s settles 19.99 to the cent, once',
   async path => {
     const slip = await s.ana.issue(['a']);
-    for (const _ of [1, 2]) {
+    for (let sent = 0; sent < 2; sent++) {
       expect((await webhook([entryFor(slip, '19.99')], {path})).status).toBe(
         200,
       );
@@ -149,7 +149,7 @@ test.each([
   ['short', {amountCents: 3000}],
   ['excess', {amountCents: 3002}],
 ])(
-  'a %s payment blocks new slips until the city resolves it',
+  'a payment that is %s blocks new slips until the city resolves it',
   async (reason, fields) => {
     const slip = await s.ana.issue(['b']);
     const payment = pixFor(slip, fields);
@@ -258,14 +258,12 @@ test("the bank's late report of a slip whose debts a spreadsheet settled is left
 test('a report that a crash left stored is applied', async () => {
   const {context} = s.platform;
   const slip = await s.ana.issue(['a']);
-  await context.db
-    .insert(payments)
-    .values({
-      ...pixFor(slip),
-      ibgeCode: s.city.ibgeCode,
-      receivedAt: context.clock(),
-      state: 'received',
-    });
+  await context.db.insert(payments).values({
+    ...pixFor(slip),
+    ibgeCode: s.city.ibgeCode,
+    receivedAt: context.clock(),
+    state: 'received',
+  });
   await applyStrandedPayments(context);
   expect((await now(slip)).state).toBe('paid');
 });

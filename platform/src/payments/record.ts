@@ -3,9 +3,11 @@ import type {Db} from '@guiche/kit/database/types';
 import {and, eq, sql} from 'drizzle-orm';
 import {writeCity, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
-import {publish, savePayment, settle} from './effects';
-import {reviewReasonOf} from './judge';
+import {retireSlipsOf} from '../slips/retire';
+import {savePayment, settle} from './effects';
+import {reviewReasonOf, type Charge} from './judge';
 import {chargeOf, earlierReportOf} from './match';
+import {publish} from './publish';
 import {payments, type Payment} from './tables';
 
 export interface PaymentReport {
@@ -48,37 +50,44 @@ async function store(
   return stored[0]?.state === 'received';
 }
 
-async function apply(
+type Applied = Payment & {state: PaymentOutcome};
+
+async function judge(
   write: CityWrite,
   waiting: Payment,
-): Promise<PaymentOutcome> {
-  const charge = await chargeOf(write, waiting);
-  if (!charge) {
-    await savePayment(write, {...waiting, state: 'unmatched'});
-    return 'unmatched';
-  }
+  charge: Charge,
+): Promise<Applied> {
   const matched = {
     ...waiting,
     slipId: charge.slip?.id ?? null,
     debtIds: charge.debts.map(debt => debt.id),
   };
-  const refunded = matched.refundedCents > 0;
-  const earlier = !refunded && (await earlierReportOf(write, matched));
-  if (earlier) {
-    await savePayment(write, {...matched, state: 'repeat', sameAs: earlier.id});
-    return 'repeat';
+  if (matched.refundedCents > 0) {
+    return {...matched, state: 'review', reason: matched.reason ?? 'short'};
   }
+  const earlier = await earlierReportOf(write, matched);
+  if (earlier) return {...matched, state: 'repeat', sameAs: earlier.id};
   const paidOn = dayIn(write.city.settings.timeZone, matched.paidAt);
-  const reason = refunded
-    ? (matched.reason ?? 'short')
-    : reviewReasonOf(charge, matched.amountCents, paidOn);
-  const state = reason ? 'review' : 'settled';
-  const judged = {...matched, state, reason} as const;
-  await savePayment(write, judged);
-  if (!reason) await settle(write, judged, charge.slip);
-  await publish(write, judged);
-  return state;
+  const reason = reviewReasonOf(charge, matched.amountCents, paidOn);
+  return {...matched, state: reason ? 'review' : 'settled', reason};
 }
+
+async function apply(write: CityWrite, waiting: Payment): Promise<Applied> {
+  const charge = await chargeOf(write, waiting);
+  const payment: Applied = charge
+    ? await judge(write, waiting, charge)
+    : {...waiting, state: 'unmatched'};
+  await savePayment(write, payment);
+  if (payment.state === 'settled') await settle(write, payment, charge?.slip);
+  if (payment.state === 'review') {
+    await retireSlipsOf(write, payment.debtIds, 'review');
+  }
+  return payment;
+}
+
+const DEBT_IS_KNOWN = sql`exists(
+  select from debts
+  where debts.ibge_code = payments.ibge_code and debts.id = payments.debt_id)`;
 
 /** Applies the stored reports that are in this state, oldest payment first. */
 export async function applyWaitingPayments(
@@ -93,16 +102,18 @@ export async function applyWaitingPayments(
         eq(payments.ibgeCode, write.city.ibgeCode),
         eq(payments.state, state),
         // A slip exists before its codes do, so only a debt can turn up later.
-        state === 'unmatched' ? sql`debt_id is not null` : undefined,
+        state === 'unmatched' ? DEBT_IS_KNOWN : undefined,
       ),
     )
     .orderBy(payments.paidAt, payments.id)
     .for('update');
-  const outcomes = new Map<string, PaymentOutcome>();
-  for (const payment of waiting) {
-    outcomes.set(payment.id, await apply(write, payment));
-  }
-  return outcomes;
+  const applied: Applied[] = [];
+  for (const payment of waiting) applied.push(await apply(write, payment));
+  await publish(
+    write,
+    applied.filter(({state}) => state === 'settled' || state === 'review'),
+  );
+  return new Map(applied.map(payment => [payment.id, payment.state]));
 }
 
 async function applyReports(

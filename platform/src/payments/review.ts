@@ -3,8 +3,9 @@ import type {Db} from '@guiche/kit/database/types';
 import {and, eq, inArray, type SQL} from 'drizzle-orm';
 import {writeCity, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
-import {publish, reopen, savePayment, settle} from './effects';
+import {reopen, savePayment, settle} from './effects';
 import {chargeOf} from './match';
+import {publish} from './publish';
 import {payments, type Payment} from './tables';
 
 export interface Resolution {
@@ -54,6 +55,6 @@ export function resolveReview(
     const payment = {...open, state: decision, note, resolvedAt: write.now};
     await savePayment(write, payment);
     await (decision === 'accepted' ? accept : reopen)(write, payment);
-    await publish(write, payment);
+    await publish(write, [payment]);
   });
 }
