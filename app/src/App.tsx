@@ -33,9 +33,23 @@ function useRuntime(): Runtime | undefined {
   return runtime;
 }
 
+/** The first call loads the schemas, which must not delay the first frame. */
+function goLiveOncePainted(runtime: Runtime): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stop: (() => void) | undefined;
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(() => (stop = runtime.goLive()));
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+    stop?.();
+  };
+}
+
 function Root(): ReactNode {
   const runtime = useRuntime();
-  useEffect(() => runtime?.goLive(), [runtime]);
+  useEffect(() => runtime && goLiveOncePainted(runtime), [runtime]);
   if (!runtime) return null;
   return (
     <RuntimeProvider runtime={runtime}>

@@ -25,7 +25,7 @@ export function DeletionReceiptScreen(): ReactElement | null {
         <Text variant="small" tone="secondary" center>
           {t('receipt.protocol')}
         </Text>
-        <Text variant="heading" tabular center selectable>
+        <Text variant="subheading" center selectable>
           {receipt.protocol}
         </Text>
         <Text variant="small" tone="secondary" center>

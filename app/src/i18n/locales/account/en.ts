@@ -16,7 +16,7 @@ export const en: Translation<typeof pt> = {
     counterCode: 'Recovery code',
   },
   welcome: {
-    subtitle: 'City hall on your phone, with no queue and no paper.',
+    subtitle: 'City hall on your phone, with no queue.',
     check: 'Is your city on Guichê?',
     charter: 'Tap an available city to see its services, even with no account.',
   },

@@ -13,7 +13,7 @@ export const pt = {
     counterCode: 'Código de recuperação',
   },
   welcome: {
-    subtitle: 'A prefeitura no seu celular, sem fila e sem papel.',
+    subtitle: 'A prefeitura no seu celular, sem fila.',
     check: 'Sua cidade está no Guichê?',
     charter:
       'Toque em uma cidade disponível para ver os serviços dela, mesmo sem conta.',

@@ -6,13 +6,14 @@ import {
   type UseControllerProps,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View, type TextInputProps} from 'react-native';
+import {Platform, View, type TextInputProps} from 'react-native';
 import {CodeField} from 'react-native-confirmation-code-field';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {fieldText} from '@/i18n/messages';
 import {makeStyles} from '@/theme/theme';
 import {radius, size, space} from '@/theme/tokens';
+import {typography} from '@/theme/typography';
 
 const DIGITS = 6;
 
@@ -46,6 +47,7 @@ export function CodeInput<Typed extends FieldValues, Read>({
         inputMode="numeric"
         autoComplete="one-time-code"
         rootStyle={styles.cells}
+        textInputStyle={Platform.OS === 'web' ? styles.unseen : undefined}
         renderCell={({index, symbol, isFocused}) => (
           <View
             key={index}
@@ -72,6 +74,8 @@ export function CodeInput<Typed extends FieldValues, Read>({
 
 const useStyles = makeStyles(({colors}) => ({
   cells: {gap: space.sm},
+  // The library leaves it faint and tiny, for iOS's sake; a browser zooms in.
+  unseen: {opacity: 0, fontSize: typography.body.fontSize},
   cell: {
     flex: 1,
     minHeight: size.control,
