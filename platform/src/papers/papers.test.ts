@@ -109,6 +109,14 @@ test('a document that changed cannot be signed', async () => {
   );
 });
 
+test('a document that was signed cannot be replaced', async () => {
+  await decide({});
+  await s.city.write({
+    files: [{id: 'contract', name: 'c.pdf', bytes: pdfBytes('other')}],
+  });
+  expect((await file(s.ana, 'contract')).bytes).toEqual(pdfBytes('contract'));
+});
+
 test('expiry is judged at the time of the act', async () => {
   s.platform.clock.set('2027-02-05T12:00:00Z');
   await expect(decide({at: '2027-01-30T12:00:01Z'})).rejects.toMatchObject({

@@ -255,6 +255,21 @@ test("the bank's late report of a slip whose debts a spreadsheet settled is left
   expect(await statuses()).toEqual(['paid', 'paid', 'pending']);
 });
 
+test('simultaneous and repeated reports of two payments settle one and review the other', async () => {
+  const slip = await s.ana.issue(['a']);
+  const two = [pixFor(slip), pixFor(slip)];
+  const outcomes = await Promise.all(
+    Array.from({length: 20}, (_, n) => report(two[n % 2])),
+  );
+  expect(
+    outcomes
+      .flat()
+      .filter(outcome => outcome !== 'repeat')
+      .sort(),
+  ).toEqual(['review', 'settled']);
+  expect(await reviews()).toMatchObject([{reason: 'duplicate'}]);
+});
+
 test('a report that a crash left stored is applied', async () => {
   const {context} = s.platform;
   const slip = await s.ana.issue(['a']);

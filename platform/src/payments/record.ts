@@ -24,7 +24,9 @@ export interface PaymentReport {
   paidAt: Date;
 }
 
-export type PaymentOutcome = 'settled' | 'review' | 'unmatched' | 'repeat';
+const OUTCOMES = ['settled', 'review', 'unmatched', 'repeat'] as const;
+
+export type PaymentOutcome = (typeof OUTCOMES)[number];
 
 /** Keeps a report, and says whether it is news: a first one, or a refund. */
 async function store(
@@ -93,7 +95,7 @@ const DEBT_IS_KNOWN = sql`exists(
 export async function applyWaitingPayments(
   write: CityWrite,
   state: 'received' | 'unmatched',
-): Promise<Map<string, PaymentOutcome>> {
+): Promise<void> {
   const waiting = await write.tx
     .select()
     .from(payments)
@@ -113,7 +115,6 @@ export async function applyWaitingPayments(
     write,
     applied.filter(({state}) => state === 'settled' || state === 'review'),
   );
-  return new Map(applied.map(payment => [payment.id, payment.state]));
 }
 
 async function applyReports(
@@ -121,10 +122,22 @@ async function applyReports(
   reports: PaymentReport[],
   news: boolean[],
 ): Promise<PaymentOutcome[]> {
-  const outcomes = await applyWaitingPayments(write, 'received');
-  return reports.map(
-    ({id}, index) => (news[index] && outcomes.get(id)) || 'repeat',
-  );
+  await applyWaitingPayments(write, 'received');
+  // Read back, as a write that had its turn first may have applied them.
+  const stored = await write.tx
+    .select({id: payments.id, state: payments.state})
+    .from(payments)
+    .where(
+      and(
+        eq(payments.ibgeCode, write.city.ibgeCode),
+        sql`id = any(${sql.param(reports.map(({id}) => id))}::text[])`,
+      ),
+    );
+  const states = new Map(stored.map(({id, state}) => [id, state]));
+  return reports.map(({id}, index) => {
+    if (!news[index]) return 'repeat';
+    return OUTCOMES.find(outcome => outcome === states.get(id)) ?? 'review';
+  });
 }
 
 /** Records payments as part of a larger write, such as an import. */

@@ -65,7 +65,17 @@ export const KINDS: Record<RegisterKind, Kind> = {
     },
   },
   offers: {...byId, table: register.offers, holders: ['relationship_id']},
-  files: {...byId, table: papers.files, holders: []},
+  files: {
+    ...byId,
+    table: papers.files,
+    holders: [],
+    keep: {
+      when: `old.sha256 <> excluded.sha256 and exists(
+        select from signatures where ibge_code = old.ibge_code
+          and file_id = old.id and state = 'signed')`,
+      columns: ['bytes', 'sha256', 'content_type'],
+    },
+  },
   invoices: {
     ...byId,
     table: papers.invoices,
