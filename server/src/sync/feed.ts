@@ -12,6 +12,11 @@ import {queueChanges, TOPICS} from './queue';
 import {pulls} from './tables';
 import type {Workers} from './workers';
 
+interface FeedPage {
+  items: Change[];
+  nextCursor: string;
+}
+
 const EVERYTHING: Change[] = TOPICS.map(topic => ({
   topic,
   personId: null,
@@ -19,10 +24,7 @@ const EVERYTHING: Change[] = TOPICS.map(topic => ({
   ids: null,
 }));
 
-async function nextChanges({
-  call,
-  feedCursor,
-}: Connector): Promise<{items: Change[]; nextCursor: string}> {
+async function nextChanges({call, feedCursor}: Connector): Promise<FeedPage> {
   try {
     const query = {cursor: feedCursor, limit: MAX_PAGE_SIZE};
     return await call(listChanges, {query});
@@ -34,6 +36,16 @@ async function nextChanges({
     const {nextCursor} = await call(listChanges, {query: {}});
     return {items: EVERYTHING, nextCursor};
   }
+}
+
+/** Queued before the cursor moves: a crash repeats changes, and loses none. */
+async function queueNextPage(
+  {db, clock}: ServerContext,
+  city: Connector,
+): Promise<FeedPage> {
+  const page = await nextChanges(city);
+  await queueChanges(db, city.id, page.items, clock());
+  return page;
 }
 
 async function noteFailure(
@@ -75,13 +87,11 @@ async function readFeed(
 ): Promise<boolean> {
   const {db, clock, connectors} = context;
   const city = await connectors.get(id);
-  const page = await nextChanges(city).catch(error =>
+  const page = await queueNextPage(context, city).catch(error =>
     noteFailure(context, city, error),
   );
   if (!page) return false;
   const {items, nextCursor} = page;
-  // Queued before the cursor moves: a crash repeats changes, and loses none.
-  await queueChanges(db, id, items, clock());
   if (items.length > 0) wakePullers(context, workers, id);
   await db
     .update(municipalities)

@@ -1,7 +1,7 @@
 import type {PlatformRecord} from '@guiche/core/connector/records';
 import {listRecords} from '@guiche/core/connector/routes';
 import {Refusal} from '@guiche/core/contract/problem';
-import {MAX_PAGE_SIZE, type Page} from '@guiche/core/contract/route';
+import type {Page} from '@guiche/core/contract/route';
 import type {CityProfile} from '@guiche/core/records/city';
 import type {Collection} from '@guiche/core/records/collections';
 import type {ServerContext} from '../context';
@@ -11,6 +11,8 @@ import {admitSlips, type PlatformSlip} from '../slips/admit';
 
 export const MAX_RECORDS = 200_000;
 const MAX_PAGES = 5000;
+// Checking a page holds the event loop, and a payment needs many turns of it.
+const PAGE_SIZE = 200;
 
 export function isOffered(
   {services}: CityProfile,
@@ -41,7 +43,7 @@ async function fetchPage<C extends Collection>(
 ): Promise<Page<PlatformRecord<C>>> {
   const page = await city.call(listRecords[collection as Collection], {
     params: {personId},
-    query: {...query, limit: MAX_PAGE_SIZE},
+    query: {...query, limit: PAGE_SIZE},
   });
   return page as Page<PlatformRecord<C>>;
 }

@@ -206,3 +206,21 @@ test('a pull leased by a node that died is taken up', async () => {
   rig.clock.advance(3_600_001);
   await expect.poll(phone.names).toEqual(['first']);
 });
+
+test('a feed that cannot be stored marks the city as not reached', async () => {
+  const phone = await linked();
+  const items = [{topic: 'debts', personId: '\0', urgent: true, ids: null}];
+  rig.relay.tamper(/changes/, page => ({...page, items}));
+  await context.jobs.run('feeds');
+  await expect.poll(phone.links).toMatchObject([{reachable: false}]);
+});
+
+test('a platform that has lost the cursor is read afresh', async () => {
+  const phone = await linked();
+  const refusal = {title: 'No', status: 400, code: 'invalid_request'};
+  rig.relay.answer(/changes\?cursor/, 400, refusal);
+  await rig.write({debts: [phone.debt('second')]});
+  await expect.poll(phone.names).toEqual(['first', 'second']);
+  rig.relay.behave();
+  await rig.settled();
+});

@@ -1,6 +1,6 @@
 import type {Collection} from '@guiche/core/records/collections';
-import type {Db} from '@guiche/kit/database/types';
-import {and, eq} from 'drizzle-orm';
+import {rowsOf, type Db} from '@guiche/kit/database/types';
+import {and, eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../context';
 import type {LinkKey} from '../links/held';
 import {notifyOfArrivals} from '../notifications/create';
@@ -23,15 +23,17 @@ interface Outcome {
 }
 
 function knownOf(tx: Db, shelf: Shelf, {asked}: Listing): Promise<Known[]> {
-  const {id, platformId, version, digest, status, addedTurn} = records;
   const all = and(
     eq(records.linkId, shelf.linkId),
     eq(records.collection, shelf.collection),
   );
-  return tx
-    .select({id, platformId, version, digest, status, addedTurn})
-    .from(records)
-    .where(asked ? hasIdIn(asked) : all);
+  // Plain SQL: Drizzle would map 50,000 rows without yielding to a payment.
+  return rowsOf<Known>(
+    tx,
+    sql`select id, platform_id as "platformId", version::float8, digest, status,
+          added_turn as "addedTurn"
+        from records where ${asked ? hasIdIn(asked) : all}`,
+  );
 }
 
 function newlyPaid({added, updated}: Merge, known: Known[]): string[] {
