@@ -44,7 +44,8 @@ function plainDay(text: string): Day | null {
   if (!/^\d{8}$/.test(text)) return null;
   const yearFirst = dayOf(text.slice(0, 4), text.slice(4, 6), text.slice(6));
   const yearLast = dayOf(text.slice(4), text.slice(2, 4), text.slice(0, 2));
-  return yearFirst && yearLast ? null : (yearFirst ?? yearLast);
+  // No month is 19, 20 or 21, so at most one of them is a date.
+  return yearFirst ?? yearLast;
 }
 
 export function readWrittenDay(
