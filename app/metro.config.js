@@ -7,11 +7,18 @@ config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: true, inlineRequires: true},
 });
 
-// Parts that libraries export from their index and the app never calls: zod's
-// messages in some fifty languages, and Sentry's recording of web sessions.
+// Parts that libraries import and the app never calls, as [importer, module].
+const UNUSED = [
+  // Messages in some fifty languages; the app words its own.
+  [/[\\/]zod[\\/]/, /\/locales\/index\.c?js$/],
+  // Recording of web sessions.
+  [/@sentry/, /^@sentry-internal\/replay/],
+  // A CSS parser, for a logo in the middle of a QR code.
+  [/react-native-qrcode-svg/, /^react-native-svg\/css$/],
+];
+
 const isUnused = (name, from) =>
-  (/\/locales\/index\.c?js$/.test(name) && /[\\/]zod[\\/]/.test(from)) ||
-  name.startsWith('@sentry-internal/replay');
+  UNUSED.some(([importer, part]) => importer.test(from) && part.test(name));
 
 config.resolver.resolveRequest = (context, name, platform) =>
   isUnused(name, context.originModulePath)
