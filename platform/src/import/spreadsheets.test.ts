@@ -59,6 +59,11 @@ describe('re-saved, the debts give the same register', () => {
       'commas and decimal points',
       text => quoted(decimalPoints(text)).replaceAll(';', ','),
     ],
+    [
+      'dotted taxes and years',
+      text =>
+        text.replaceAll(';IPTU;', ';I.P.T.U.;').replaceAll(';2027;', ';2.027;'),
+    ],
     ['tabs', text => text.replaceAll(';', '\t')],
     ['a BOM and CRLF', text => `\ufeff${text.replaceAll('\n', '\r\n')}`],
     [

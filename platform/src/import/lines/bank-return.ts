@@ -37,7 +37,7 @@ function fileIdOf(text: string): string {
   if (!text.startsWith('A2')) {
     throw new Unreadable('is not the header ("A2") of a return file.');
   }
-  const agreement = text.slice(2, 22).trim();
+  const agreement = text.slice(2, 22).replace(/\W/g, '');
   const bank = field(text, 43, 45, String);
   return [bank, agreement, field(text, 66, 79, String)].join('-');
 }

@@ -110,7 +110,10 @@ test("a return file's payment of an unknown slip is kept once, however the file 
   expect(payments).toMatchObject({unmatched: 1});
   expect(notes).toEqual([expect.stringMatching(/row 2: .*matches no slip/)]);
   await hall.load(
-    await hall.file('CB150100.txt', `${returnFile.replace(/ *\r/g, '')}\x1a`),
+    await hall.file(
+      'CB150100.txt',
+      `${returnFile.replace(/ *\r/g, '').replace(' ', '\u00a0')}\x1a`,
+    ),
   );
   expect(await hall.rows('payments')).toMatchObject([
     {amount_cents: 8750, source: 'bank_file'},

@@ -118,7 +118,8 @@ function breakdownOf(row: DebtValues): Breakdown {
   return {amountCents, principalCents, interestCents, fineCents, discountCents};
 }
 
-function taxTypeOf(name: string): TaxType {
+function taxTypeOf(typed: string): TaxType {
+  const name = typed.normalize('NFKC').replaceAll('.', '');
   if (/^IPTU\b/i.test(name)) return 'IPTU';
   return /^ISS(QN)?\b/i.test(name) ? 'ISS' : 'other';
 }

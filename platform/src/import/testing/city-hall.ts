@@ -1,14 +1,11 @@
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {createLogger} from '@guiche/kit/log/logger';
 import {packagePath} from '@guiche/kit/paths';
-import {testClock} from '@guiche/kit/testing/clock';
-import {testDatabase} from '@guiche/kit/testing/database';
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {saveCity} from '../../cities/store';
 import type {PlatformContext} from '../../context';
-import {openPlatform} from '../../open';
+import {startTestPlatform, type TestPlatform} from '../../testing/platform';
 import {importFiles, type ImportReport, type ImportRequest} from '../import';
 import {ImportRefused} from '../problems';
 
@@ -24,28 +21,27 @@ type StoredRow = Record<string, unknown>;
 
 /** One database for a test file, and a new city in it for each test. */
 export class CityHall {
+  platform!: TestPlatform;
   context!: PlatformContext;
-  ibgeCode = '9000000';
+  ibgeCode = '';
+  private lastCode = 9_000_000;
   folder = '';
 
   constructor() {
     beforeAll(async () => {
       this.folder = await mkdtemp(join(tmpdir(), 'guiche-import-'));
-      this.context = await openPlatform({
-        database: await testDatabase(),
-        clock: testClock('2027-01-20T15:00:00Z'),
-        log: createLogger('silent'),
-      });
+      this.platform = await startTestPlatform();
+      this.context = this.platform.context;
     });
     beforeEach(() => this.nextCity());
     afterAll(async () => {
-      await this.context.database.close();
+      await this.platform.close();
       await rm(this.folder, {recursive: true});
     });
   }
 
   async nextCity(): Promise<void> {
-    this.ibgeCode = String(Number(this.ibgeCode) + 1);
+    this.ibgeCode = String(++this.lastCode);
     await saveCity(this.context, this.ibgeCode, {
       name: 'Município Fictício',
       timeZone: 'America/Rio_Branco',

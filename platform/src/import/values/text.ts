@@ -7,7 +7,7 @@ export type Reader<Value> = (cell: Cell) => Value;
 
 const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
 const ODD_CHARACTERS = /[^ -~\u00a1-\u00ac\u00ae-\u00ff]| {2}/;
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
 /** What is left of a name once case, accents and punctuation are set aside. */
 export function wordKey(text: string): string {
@@ -67,7 +67,9 @@ export function readCode(cell: Cell, field?: string): string {
 
 export function wholeNumber(min: number, max: number): Reader<number> {
   return cell => {
-    const digits = /^(\d+)(?:[.,]00?|[ºª°])?$/.exec(String(cell))?.[1];
+    // A year in a column formatted with thousands: 2.027.
+    const text = String(cell).replace(/^([12])[.,\s](\d{3})$/, '$1$2');
+    const digits = /^(\d+)(?:[.,]00?|[ºª°])?$/.exec(text)?.[1];
     const value = Number(digits);
     if (value >= min && value <= max) return value;
     throw new Unreadable(
