@@ -28,6 +28,12 @@ export function formatInstant(instant: string, timeZone?: string): string {
   });
 }
 
+/** From `YYYY-MM`. */
+export function formatMonth(month: string): string {
+  const name = i18n.t('monthNames').split(' ')[Number(month.slice(5)) - 1];
+  return i18n.t('month', {name: name ?? '', year: month.slice(0, 4)});
+}
+
 export function formatPercent(tenths: number): string {
   return i18n.t('percent', {
     whole: Math.floor(tenths / 10),

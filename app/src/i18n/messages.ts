@@ -1,3 +1,5 @@
+import {formatPhone} from '@guiche/core/documents/phone';
+import type {CityProfile} from '@guiche/core/records/city';
 import {i18n} from './i18n';
 import {pt as fields} from './locales/fields/pt';
 import {pt as problems} from './locales/problems/pt';
@@ -19,6 +21,12 @@ export function problemText(problem: {
   }
   const known = isKeyOf(problems, code) ? code : 'internal_error';
   return i18n.t(known, {ns: 'problems'});
+}
+
+export function withCityPhone(text: string, city?: CityProfile | null): string {
+  const phone = city?.contacts.phone;
+  if (!phone) return text;
+  return `${text} ${i18n.t('callCity', {phone: formatPhone(phone)})}`;
 }
 
 /** A refusal that belongs beside a field may give its problem's code. */

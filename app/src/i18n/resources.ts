@@ -20,6 +20,18 @@ import {en as settingsEn} from './locales/settings/en';
 import {pt as settingsPt} from './locales/settings/pt';
 import {en as slipsEn} from './locales/slips/en';
 import {pt as slipsPt} from './locales/slips/pt';
+import {en as relationshipsEn} from './locales/relationships/en';
+import {pt as relationshipsPt} from './locales/relationships/pt';
+import {en as processesEn} from './locales/processes/en';
+import {pt as processesPt} from './locales/processes/pt';
+import {en as signaturesEn} from './locales/signatures/en';
+import {pt as signaturesPt} from './locales/signatures/pt';
+import {en as messagesEn} from './locales/messages/en';
+import {pt as messagesPt} from './locales/messages/pt';
+import {en as invoicesEn} from './locales/invoices/en';
+import {pt as invoicesPt} from './locales/invoices/pt';
+import {en as certificatesEn} from './locales/certificates/en';
+import {pt as certificatesPt} from './locales/certificates/pt';
 
 export const resources = {
   pt: {
@@ -34,6 +46,12 @@ export const resources = {
     problems: problemsPt,
     settings: settingsPt,
     slips: slipsPt,
+    relationships: relationshipsPt,
+    processes: processesPt,
+    signatures: signaturesPt,
+    messages: messagesPt,
+    invoices: invoicesPt,
+    certificates: certificatesPt,
   },
   en: {
     account: accountEn,
@@ -47,5 +65,11 @@ export const resources = {
     problems: problemsEn,
     settings: settingsEn,
     slips: slipsEn,
+    relationships: relationshipsEn,
+    processes: processesEn,
+    signatures: signaturesEn,
+    messages: messagesEn,
+    invoices: invoicesEn,
+    certificates: certificatesEn,
   },
 };

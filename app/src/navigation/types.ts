@@ -41,7 +41,7 @@ export type RootParams = {
   Privacy: undefined;
   DeleteData: undefined;
 
-  LinkCity: Partial<InCity> | undefined;
+  LinkCity: undefined;
   City: InCity & Partial<NavigatorScreenParams<CityTabParams>>;
   Relationships: undefined;
   Relationship: {relationshipId: string};

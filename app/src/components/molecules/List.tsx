@@ -5,6 +5,7 @@ import {space} from '@/theme/tokens';
 import {Stack} from '../atoms/Stack';
 import {Banner} from './Banner';
 import {EmptyState, type Props as EmptyProps} from './EmptyState';
+import {LoadFailed} from './LoadFailed';
 import {Loading} from './Loading';
 import {type Refreshable, useRefreshControl} from './refresh-control';
 
@@ -33,17 +34,8 @@ export function List<Item>(props: Props<Item>): ReactElement {
   );
 
   function placeholder(): ReactElement {
-    if (!error)
-      return props.loading ? <Loading /> : <EmptyState {...props.empty} />;
-    return (
-      <EmptyState
-        icon="sync-problem"
-        tone="overdue"
-        title={t('loadFailed')}
-        message={error}
-        action={retry}
-      />
-    );
+    if (error) return <LoadFailed message={error} onRetry={onRetry} />;
+    return props.loading ? <Loading /> : <EmptyState {...props.empty} />;
   }
 
   return (

@@ -9,10 +9,14 @@ import type {Action} from './action';
 /** A full-size target that takes only a line of text's room. */
 export function TextAction({
   tone = 'accent',
+  spokenLabel,
   ...action
 }: Action & {tone?: ColorName}): ReactElement {
   return (
-    <Touchable {...action} style={styles.target}>
+    <Touchable
+      {...action}
+      label={spokenLabel ?? action.label}
+      style={styles.target}>
       <Text variant="smallStrong" tone={tone} style={styles.text}>
         {action.label}
       </Text>

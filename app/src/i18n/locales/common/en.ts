@@ -26,6 +26,10 @@ export const en: Translation<typeof pt> = {
   waitMinutes_other: 'Too many attempts. Try again in {{count}} minutes.',
   instant: '{{day}} at {{time}}',
   percent: '{{whole}}.{{tenth}}%',
+  month: '{{name}} {{year}}',
+  monthNames:
+    'January February March April May June July August September October November December',
+  callCity: 'City hall’s phone: {{phone}}.',
   demo: 'Demonstration · fictitious data',
   crash: {
     title: 'This screen stopped working',
@@ -34,17 +38,17 @@ export const en: Translation<typeof pt> = {
   sync: {
     offline: 'No connection',
     failed: 'Could not update',
-    cityDown: 'No answer from {{city}}',
-    citiesDown: 'No answer from {{total}} cities',
+    citiesDown_one: 'One city hall did not answer',
+    citiesDown_other: '{{count}} city halls did not answer',
+    missingTotals: 'The amounts for {{city}} may be missing.',
     lastUpdated: 'Last updated: {{when}}.',
     oldTotals: 'The amounts for {{city}} are from {{when}}.',
     neverUpdated: 'Nothing is stored on this device yet.',
   },
   notOffered: {
-    title: 'This city does not offer this service',
-    titleAll: 'Your cities do not offer this service',
+    title_one: 'This city does not offer this service',
+    title_other: 'Your cities do not offer this service',
     message: 'Ask at the city hall.',
-    phone: 'Call the city hall: {{phone}}.',
   },
   noCities: {
     title: 'Link your first city',

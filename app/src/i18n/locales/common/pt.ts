@@ -23,6 +23,10 @@ export const pt = {
   waitMinutes_other: 'Muitas tentativas. Tente de novo em {{count}} minutos.',
   instant: '{{day}} às {{time}}',
   percent: '{{whole}},{{tenth}}%',
+  month: '{{name}} de {{year}}',
+  monthNames:
+    'Janeiro Fevereiro Março Abril Maio Junho Julho Agosto Setembro Outubro Novembro Dezembro',
+  callCity: 'Telefone da prefeitura: {{phone}}.',
   demo: 'Demonstração · dados fictícios',
   crash: {
     title: 'Esta tela parou de funcionar',
@@ -31,17 +35,17 @@ export const pt = {
   sync: {
     offline: 'Sem conexão',
     failed: 'Não foi possível atualizar',
-    cityDown: 'Sem resposta de {{city}}',
-    citiesDown: 'Sem resposta de {{total}} cidades',
+    citiesDown_one: 'Uma prefeitura não respondeu',
+    citiesDown_other: '{{count}} prefeituras não responderam',
+    missingTotals: 'Os valores de {{city}} podem estar faltando.',
     lastUpdated: 'Última atualização: {{when}}.',
     oldTotals: 'Os valores de {{city}} são de {{when}}.',
     neverUpdated: 'Ainda não há dados guardados neste aparelho.',
   },
   notOffered: {
-    title: 'Esta cidade não oferece este serviço',
-    titleAll: 'Suas cidades não oferecem este serviço',
+    title_one: 'Esta cidade não oferece este serviço',
+    title_other: 'Suas cidades não oferecem este serviço',
     message: 'Procure o atendimento da prefeitura.',
-    phone: 'Fale com a prefeitura: {{phone}}.',
   },
   noCities: {
     title: 'Vincule sua primeira cidade',

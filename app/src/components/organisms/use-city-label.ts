@@ -1,0 +1,10 @@
+import {useAppSelector} from '@/hooks/store';
+import {cityLabel} from '@/i18n/format';
+import {selectLink} from '@/store/account/selectors';
+
+export function useCityLabel(municipalityId: string): string {
+  return useAppSelector(state => {
+    const link = selectLink(state, municipalityId);
+    return link ? cityLabel(link.municipality) : '';
+  });
+}

@@ -1,0 +1,9 @@
+import type {Translation} from '../../translation';
+import type {pt} from './pt';
+
+export const en: Translation<typeof pt> = {
+  none: 'No invoices',
+  noneHint: 'Service invoices (NFSe) show here.',
+  number: 'Invoice {{number}}',
+  parties: 'From {{issuer}} to {{taker}}',
+};

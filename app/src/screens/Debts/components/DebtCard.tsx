@@ -1,0 +1,51 @@
+import type {Debt} from '@guiche/core/api/records';
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {Amount} from '@/components/atoms/Amount';
+import {Badge} from '@/components/atoms/Badge';
+import {Card} from '@/components/atoms/Card';
+import {Stack} from '@/components/atoms/Stack';
+import {Text} from '@/components/atoms/Text';
+import {Touchable} from '@/components/atoms/Touchable';
+import {dotted} from '@/i18n/format';
+import {scaled} from '@/theme/text-scale';
+import {size, space} from '@/theme/tokens';
+import {useDebtFacts} from '../use-debt-facts';
+import {DebtCheckbox} from './DebtCheckbox';
+
+export const DebtCard = memo(function DebtCard({debt}: {debt: Debt}) {
+  const navigation = useNavigation();
+  const {kind, place, taxpayer, badge, label} = useDebtFacts(debt);
+  const pending = debt.status === 'pending';
+  return (
+    <Card flush style={styles.card}>
+      {pending && <DebtCheckbox debt={debt} label={label} />}
+      <Touchable
+        label={label}
+        feedback="tint"
+        onPress={() => navigation.navigate('Debt', {debtId: debt.id})}
+        style={styles.body}>
+        <Stack row wrap gap="xs" align="flex-start">
+          <Text variant="strong" style={styles.title}>
+            {debt.description}
+          </Text>
+          <Amount
+            cents={debt.amountCents}
+            tone={pending ? 'text' : 'secondary'}
+          />
+        </Stack>
+        <Text variant="small" tone="secondary">
+          {dotted(kind, place, taxpayer)}
+        </Text>
+        <Badge {...badge} />
+      </Touchable>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row'},
+  body: {flex: 1, gap: space.xs, padding: space.md},
+  title: {flexGrow: 1, flexBasis: scaled(size.textBlock)},
+});

@@ -1,0 +1,84 @@
+import {type DebtFilter, filterDebts} from '@guiche/core/debts/filter';
+import {sumCents} from '@guiche/core/money/cents';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Amount} from '@/components/atoms/Amount';
+import {Button} from '@/components/atoms/Button';
+import {IconButton} from '@/components/atoms/IconButton';
+import {Stack} from '@/components/atoms/Stack';
+import {Text} from '@/components/atoms/Text';
+import {Footer} from '@/components/molecules/Footer';
+import {useCityLabel} from '@/components/organisms/use-city-label';
+import {useAppSelector} from '@/hooks/store';
+import {dotted} from '@/i18n/format';
+import {useIssueSlip} from '@/screens/Slips/use-issue-slip';
+import {space} from '@/theme/tokens';
+import {selectLedger} from '../selectors';
+import type {Selection} from '../use-selection';
+
+interface Props {
+  selection: Selection;
+  filter: Partial<DebtFilter>;
+}
+
+export function SelectionBar({selection, filter}: Props): ReactElement {
+  const {t} = useTranslation('debts');
+  const {issue, issuing, disabledReason, dialog} = useIssueSlip();
+  const {debts} = selection;
+  const ledger = useAppSelector(selectLedger);
+  const city = useCityLabel(debts[0]?.municipalityId ?? '');
+  const hidden = debts.length - filterDebts(debts, filter, ledger).length;
+  const any = debts.length > 0;
+
+  return (
+    <>
+      {(any || !!disabledReason) && (
+        <Footer>
+          {any && (
+            <Stack row gap="sm">
+              <Stack
+                accessible
+                grow
+                gap="none"
+                role="status"
+                aria-live="polite">
+                <Text variant="small" tone="secondary">
+                  {dotted(
+                    t('selection.count', {count: debts.length}),
+                    city,
+                    hidden > 0 && t('selection.hidden', {count: hidden}),
+                  )}
+                </Text>
+                <Amount variant="title" cents={sumCents(debts)} />
+              </Stack>
+              <Stack style={styles.clear}>
+                <IconButton
+                  icon="close"
+                  tone="secondary"
+                  label={t('selection.clear')}
+                  onPress={() => selection.remove(debts)}
+                />
+              </Stack>
+            </Stack>
+          )}
+          <Button
+            icon="pix"
+            label={t('issue')}
+            busy={issuing}
+            disabled={!!disabledReason}
+            onPress={() => issue({debtIds: debts.map(debt => debt.id)})}
+          />
+          {!!disabledReason && (
+            <Text variant="small" tone="secondary" center>
+              {disabledReason}
+            </Text>
+          )}
+        </Footer>
+      )}
+      {dialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({clear: {marginRight: -space.sm}});

@@ -1,0 +1,95 @@
+import type {Debt} from '@guiche/core/api/records';
+import {type Day, daysBetween, formatDay} from '@guiche/core/dates/day';
+import {isOverdue} from '@guiche/core/debts/standing';
+import {isCompany} from '@guiche/core/documents/tax-id';
+import {formatCents} from '@guiche/core/money/cents';
+import {fold} from '@guiche/core/text/fold';
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import type {Props as BadgeProps} from '@/components/atoms/Badge';
+import {useCityLabel} from '@/components/organisms/use-city-label';
+import {useAppSelector} from '@/hooks/store';
+import {dotted, spoken} from '@/i18n/format';
+import {selectToday} from '@/store/clock/selectors';
+import {selectRecord} from '@/store/records/selectors';
+import {selectTaxpayers} from './selectors';
+
+type T = TFunction<'debts'>;
+
+const SOON_DAYS = 7;
+
+export interface DebtFacts {
+  /** The tax, year and instalment, less what the city's description says. */
+  kind: string;
+  /** The property or business, and the city. */
+  place: string;
+  /** Empty for someone who answers only for themselves. */
+  taxpayer: string;
+  badge: BadgeProps;
+  label: string;
+}
+
+export function instalmentOf(debt: Debt, t: T): string | null {
+  const {instalment: number, instalmentCount: total} = debt;
+  if (number === null) return null;
+  return total ? t('instalmentOf', {number, total}) : t('instalment', {number});
+}
+
+function kindOf(debt: Debt, t: T): string {
+  const said = fold(debt.description).split(/[^a-z0-9]+/);
+  const tax = debt.taxType === 'other' ? '' : debt.taxType;
+  const unsaid = [tax, String(debt.year)].filter(
+    word => word && !said.includes(fold(word)),
+  );
+  const saysInstalment =
+    said.includes('parcela') && said.map(Number).includes(debt.instalment ?? 0);
+  return dotted(unsaid.join(' '), !saysInstalment && instalmentOf(debt, t));
+}
+
+function badgeOf(debt: Debt, today: Day, t: T): BadgeProps {
+  const day = formatDay(debt.dueDate);
+  if (debt.status !== 'pending') {
+    return {tone: debt.status, label: t(`due.${debt.status}`, {day})};
+  }
+  if (debt.underReview) return {tone: 'pending', label: t('due.underReview')};
+  if (debt.suspended) return {tone: 'canceled', label: t('due.suspended')};
+  if (isOverdue(debt, today)) {
+    return {tone: 'overdue', label: t('due.overdue', {day})};
+  }
+  const count = daysBetween(today, debt.dueDate);
+  const label =
+    count > SOON_DAYS ? t('due.later', {day}) : t('due.soon', {count});
+  return {tone: 'pending', label};
+}
+
+export function useDebtFacts(debt: Debt): DebtFacts {
+  const {t} = useTranslation('debts');
+  const city = useCityLabel(debt.municipalityId);
+  const today = useAppSelector(state =>
+    selectToday(state, debt.municipalityId),
+  );
+  const several = useAppSelector(state => selectTaxpayers(state).length > 1);
+  const relationship = useAppSelector(state =>
+    selectRecord(state, 'relationships', debt.relationshipId),
+  );
+  const owner = relationship?.taxpayer;
+  const named = owner && (several || isCompany(owner.document));
+  const taxpayer = named && owner.name !== relationship.label ? owner.name : '';
+  const kind = kindOf(debt, t);
+  const badge = badgeOf(debt, today, t);
+  return {
+    kind,
+    place: dotted(relationship?.label, city),
+    taxpayer,
+    badge,
+    label: spoken(
+      debt.description,
+      kind,
+      formatCents(debt.amountCents),
+      badge.label,
+      relationship?.label,
+      city,
+      taxpayer,
+    ),
+  };
+}

@@ -1,0 +1,62 @@
+import type {Debt} from '@guiche/core/api/records';
+import {
+  currentSelection,
+  extendSelection,
+  type SelectionObstacle,
+} from '@guiche/core/debts/selection';
+import {MAX_DEBTS_PER_SLIP} from '@guiche/core/records/taxes';
+import {createContext, useMemo, useState} from 'react';
+import {showToast} from '@/components/molecules/toast';
+import {useAppSelector} from '@/hooks/store';
+import {i18n} from '@/i18n/i18n';
+import {problemText} from '@/i18n/messages';
+import {selectTodayByCity} from '@/store/clock/selectors';
+import {selectRecordsById} from '@/store/records/selectors';
+
+export interface Selection {
+  debts: Debt[];
+  has(debt: Debt): boolean;
+  /** Says why when one of them cannot join. */
+  add(debts: Debt[]): void;
+  remove(debts: Debt[]): void;
+}
+
+/** Only the check boxes read it, so a tick does not redraw the rows. */
+export const SelectionContext = createContext<Selection | null>(null);
+
+function explain(obstacle: SelectionObstacle): string {
+  if (obstacle === 'too_many') {
+    return i18n.t('debts:selection.tooMany', {limit: MAX_DEBTS_PER_SLIP});
+  }
+  return obstacle === 'mixed_municipalities'
+    ? i18n.t('debts:selection.otherCity')
+    : problemText({code: obstacle});
+}
+
+export function useSelection(): Selection {
+  const [chosen, setChosen] = useState<string[]>([]);
+  const calendar = useAppSelector(selectTodayByCity);
+  const byId = useAppSelector(state => selectRecordsById(state, 'debts'));
+
+  return useMemo(() => {
+    const debts = currentSelection(chosen, byId, calendar);
+    const ids = new Set(debts.map(debt => debt.id));
+    return {
+      debts,
+      has: debt => ids.has(debt.id),
+      add(candidates) {
+        const {selected, obstacle} = extendSelection(
+          debts,
+          candidates,
+          calendar,
+        );
+        setChosen(selected.map(debt => debt.id));
+        if (obstacle) showToast(explain(obstacle), 'error');
+      },
+      remove(unwanted) {
+        const gone = new Set(unwanted.map(debt => debt.id));
+        setChosen([...ids].filter(id => !gone.has(id)));
+      },
+    };
+  }, [chosen, byId, calendar]);
+}

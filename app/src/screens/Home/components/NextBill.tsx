@@ -1,0 +1,44 @@
+import type {Debt, Offer} from '@guiche/core/api/records';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '@/components/atoms/Card';
+import {Divider} from '@/components/atoms/Divider';
+import {Touchable} from '@/components/atoms/Touchable';
+import {Section} from '@/components/molecules/Section';
+import {DebtSummary} from '@/screens/Debts/components/DebtSummary';
+import {OfferPanel} from '@/screens/Debts/components/OfferPanel';
+import {PayButton} from '@/screens/Debts/components/PayButton';
+import {useDebtFacts} from '@/screens/Debts/use-debt-facts';
+
+interface Props {
+  bill: Debt;
+  offer: Offer | null;
+}
+
+export function NextBill({bill, offer}: Props): ReactElement {
+  const {t} = useTranslation('home');
+  const navigation = useNavigation();
+  const facts = useDebtFacts(bill);
+  return (
+    <Section title={t('nextBill')}>
+      <Card gap="lg">
+        <Touchable
+          label={facts.label}
+          onPress={() => navigation.navigate('Debt', {debtId: bill.id})}>
+          <DebtSummary debt={bill} facts={facts} />
+        </Touchable>
+        <PayButton label={t('pay')} debtIds={[bill.id]} />
+        {offer && (
+          <>
+            <Divider />
+            <OfferPanel
+              offer={offer}
+              alternative={offer.debtIds.includes(bill.id)}
+            />
+          </>
+        )}
+      </Card>
+    </Section>
+  );
+}

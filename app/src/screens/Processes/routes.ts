@@ -1,0 +1,9 @@
+import type {FeatureRoutes} from '@/navigation/types';
+
+export const processesRoutes: FeatureRoutes = {
+  Processes: {
+    path: 'processos',
+    during: ['bound'],
+    load: () => require('./ProcessesScreen').ProcessesScreen,
+  },
+};
