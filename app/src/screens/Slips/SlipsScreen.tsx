@@ -24,8 +24,8 @@ const soonestFirst = (a: Slip, b: Slip): number =>
 const newestFirst = (a: Slip, b: Slip): number =>
   Date.parse(b.paidAt ?? b.issuedAt) - Date.parse(a.paidAt ?? a.issuedAt);
 
-function selectEntries(state: RootState, municipalityId?: string): Entry[] {
-  const slips = selectRecords(state, 'slips', municipalityId);
+function selectEntries(state: RootState): Entry[] {
+  const slips = selectRecords(state, 'slips');
   return SLIP_STANDINGS.flatMap(standing => {
     const group = slips
       .filter(slip => selectStanding(state, slip) === standing)
@@ -36,7 +36,7 @@ function selectEntries(state: RootState, municipalityId?: string): Entry[] {
 
 export function SlipsScreen({navigation}: ScreenProps<'Slips'>): ReactElement {
   const {t} = useTranslation('slips');
-  const entries = useAppSelector(state => selectEntries(state), shallowEqual);
+  const entries = useAppSelector(selectEntries, shallowEqual);
   const open = (slipId: string): void => navigation.navigate('Slip', {slipId});
   const toDebts = (): void => navigation.popTo('Main', {screen: 'Debts'});
 
