@@ -1,5 +1,5 @@
 // Redraws assets/*.png from the mark: node app/scripts/draw-icons.mjs
-// Needs Chromium at CHROMIUM, or on its usual Debian path.
+// Needs Chromium at CHROMIUM_PATH, or on its usual Debian path.
 import {fileURLToPath} from 'node:url';
 import {chromium} from 'playwright-core';
 import {require as requireTypeScript} from 'tsx/cjs/api';
@@ -33,7 +33,7 @@ function svgOf({side, share, ground = 'none', corner = 0, frame = amber}) {
 }
 
 const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
+  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
 });
 const page = await browser.newPage({viewport: {width: 1100, height: 1100}});
 for (const picture of PICTURES) {

@@ -59,7 +59,7 @@ const useStyles = makeStyles(({colors}) => ({
     justifyContent: 'center',
     gap: space.xs,
   },
-  shared: {flex: 1},
+  shared: {flexGrow: 1, minWidth: size.touch, paddingHorizontal: space.xs},
   indicator: {
     position: 'absolute',
     top: 0,

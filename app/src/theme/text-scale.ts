@@ -1,4 +1,4 @@
-import {PixelRatio} from 'react-native';
+import {PixelRatio, type TextProps, type TextStyle} from 'react-native';
 
 /** The phone scales font sizes and line heights by itself. */
 export function textLength(length: number): number {
@@ -8,4 +8,14 @@ export function textLength(length: number): number {
 /** A length that grows with the citizen's text size. */
 export function scaled(length: number): number {
   return length * PixelRatio.getFontScale();
+}
+
+/** The phone applies `maxFontSizeMultiplier` by itself. */
+export function capText(_base: TextStyle, _multiplier: number): TextStyle {
+  return {};
+}
+
+/** Props that shrink a text until it fits on one line. */
+export function oneLine(_base: TextStyle, _text: string): TextProps {
+  return {numberOfLines: 1, adjustsFontSizeToFit: true};
 }

@@ -34,6 +34,9 @@ export const size = {
 
 export const motion = {press: 100, transition: 220, pressScale: 0.97} as const;
 
+/** How far text grows in a pinned bar, which must leave room for the body. */
+export const BAR_TEXT_SCALE = 1.3;
+
 export const opacity = {disabled: 0.45, faint: 0.6} as const;
 
 export type Space = keyof typeof space;

@@ -2,7 +2,7 @@ import {fold} from '../text/fold';
 
 interface Named {
   name: string;
-  state: string;
+  state?: string;
 }
 
 function compareText(a: string, b: string): number {
@@ -12,7 +12,8 @@ function compareText(a: string, b: string): number {
 /** Portuguese order, without `Intl.Collator`, which varies between phones. */
 export function compareNames(a: Named, b: Named): number {
   return (
-    compareText(fold(a.name), fold(b.name)) || compareText(a.state, b.state)
+    compareText(fold(a.name), fold(b.name)) ||
+    compareText(a.state ?? '', b.state ?? '')
   );
 }
 

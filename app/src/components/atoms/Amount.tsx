@@ -1,22 +1,26 @@
 import {formatCents} from '@guiche/core/money/cents';
 import type {ReactElement} from 'react';
+import {oneLine} from '@/theme/text-scale';
+import {typography} from '@/theme/typography';
 import {type Props as TextProps, Text} from './Text';
 
-/** Enlarged text must not split an amount's digits across lines. */
-const LARGEST_SCALE = 1.5;
-
+/** Shrinks rather than wraps: digits split across lines read as another sum. */
 export function Amount({
   cents,
   variant = 'strong',
+  style,
   ...rest
 }: TextProps & {cents: number}): ReactElement {
+  const text = formatCents(cents);
+  const fit = oneLine(typography[variant], text);
   return (
     <Text
       variant={variant}
       tabular
-      maxFontSizeMultiplier={variant === 'display' ? LARGEST_SCALE : undefined}
-      {...rest}>
-      {formatCents(cents)}
+      {...fit}
+      {...rest}
+      style={[fit.style, style]}>
+      {text}
     </Text>
   );
 }

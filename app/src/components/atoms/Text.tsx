@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 import type {ColorName} from '@/theme/palette';
+import {capText} from '@/theme/text-scale';
 import {useTheme} from '@/theme/theme';
 import {type TextVariant, typography} from '@/theme/typography';
 
@@ -39,6 +40,8 @@ export function Text({
         center && styles.center,
         tabular && styles.tabular,
         {color: colors[tone]},
+        !!rest.maxFontSizeMultiplier &&
+          capText(typography[variant], rest.maxFontSizeMultiplier),
         style,
       ]}
       {...rest}

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles} from '@/theme/theme';
-import {size, space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, size, space} from '@/theme/tokens';
 import {Text} from '../atoms/Text';
 import {BackButton} from './BackButton';
 import {Footer} from './Footer';
@@ -41,7 +41,7 @@ export function Screen({
           variant="subheading"
           heading={1}
           center
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={styles.title}>
           {title}
         </Text>

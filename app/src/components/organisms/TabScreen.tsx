@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {makeStyles} from '@/theme/theme';
-import {radius, space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, radius, space} from '@/theme/tokens';
 import {IconButton} from '../atoms/IconButton';
 import {Stack} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
@@ -38,11 +38,18 @@ export function TabScreen({
     <View style={styles.header}>
       <Stack row gap="sm">
         <Stack grow gap="none">
-          <Text variant="title" tone="onNavy" heading={1}>
+          <Text
+            variant="title"
+            tone="onNavy"
+            heading={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="small" tone="onNavyMuted">
+            <Text
+              variant="small"
+              tone="onNavyMuted"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {subtitle}
             </Text>
           )}

@@ -24,7 +24,7 @@ export const selectLedger = createSelector(
 export const selectTaxpayers = createSelector(
   [(state: RootState) => selectRecords(state, 'relationships')],
   relationships =>
-    taxpayersOf(relationships).sort((a, b) => compareNames(a.name, b.name)),
+    taxpayersOf(relationships).sort((a, b) => compareNames(a, b)),
 );
 
 /** A company that the citizen stops representing must not hide every debt. */

@@ -19,13 +19,10 @@ type T = TFunction<'debts'>;
 const SOON_DAYS = 7;
 
 export interface DebtFacts {
-  /** The tax, year and instalment, less what the city's description says. */
-  kind: string;
-  /** The property or business, and the city. */
-  place: string;
-  /** Empty for someone who answers only for themselves. */
-  taxpayer: string;
+  /** What it is for: tax, year, instalment, place, city and taxpayer. */
+  details: string;
   badge: BadgeProps;
+  /** In the order of a row, since voice control matches what is seen. */
   label: string;
 }
 
@@ -35,6 +32,7 @@ export function instalmentOf(debt: Debt, t: T): string | null {
   return total ? t('instalmentOf', {number, total}) : t('instalment', {number});
 }
 
+/** The tax, year and instalment, less what the description says already. */
 function kindOf(debt: Debt, t: T): string {
   const said = fold(debt.description).split(/[^a-z0-9]+/);
   const tax = debt.taxType === 'other' ? '' : debt.taxType;
@@ -75,21 +73,9 @@ export function useDebtFacts(debt: Debt): DebtFacts {
   const owner = relationship?.taxpayer;
   const named = owner && (several || isCompany(owner.document));
   const taxpayer = named && owner.name !== relationship.label ? owner.name : '';
-  const kind = kindOf(debt, t);
+  const details = dotted(kindOf(debt, t), relationship?.label, city, taxpayer);
   const badge = badgeOf(debt, today, t);
-  return {
-    kind,
-    place: dotted(relationship?.label, city),
-    taxpayer,
-    badge,
-    label: spoken(
-      debt.description,
-      kind,
-      formatCents(debt.amountCents),
-      badge.label,
-      relationship?.label,
-      city,
-      taxpayer,
-    ),
-  };
+  const amount = formatCents(debt.amountCents);
+  const label = spoken(debt.description, amount, details, badge.label);
+  return {details, badge, label};
 }

@@ -23,23 +23,27 @@ export function useCityRow(link: Link): RowProps {
   );
   const today = useAppSelector(state => selectToday(state, id));
   const stale = useAppSelector(selectStaleLinks).includes(link);
-  const owed = useMemo(() => {
-    const {count, cents} = totalsOf(debts).pending;
-    const late = debts.filter(debt => isOverdue(debt, today)).length;
-    return dotted(
-      count > 0 ? t('owed', {amount: formatCents(cents)}) : t('nothingOwed'),
-      late > 0 && t('late', {count: late}),
-    );
-  }, [debts, today, t]);
+  const {count, cents, late} = useMemo(
+    () => ({
+      ...totalsOf(debts).pending,
+      late: debts.filter(debt => isOverdue(debt, today)).length,
+    }),
+    [debts, today],
+  );
+  const owed =
+    count > 0 ? t('owed', {amount: formatCents(cents)}) : t('nothingOwed');
 
   const title = cityLabel(link.municipality);
   const subtitle = loaded ? owed : t('notLoaded');
-  const detail = stale ? t('stale') : undefined;
+  const detail = dotted(
+    late > 0 && t('late', {count: late}),
+    stale && t('stale'),
+  );
   return {
     title,
     subtitle,
     detail,
-    label: spoken(title, link.favorite && t('isFavorite'), subtitle, detail),
+    label: spoken(title, subtitle, detail, link.favorite && t('isFavorite')),
     onPress: () => navigation.navigate('City', {municipalityId: id}),
   };
 }

@@ -12,7 +12,7 @@ const byKindAndLabel = (relationships: Relationship[]): Relationship[] =>
   [...relationships].sort(
     (a, b) =>
       KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) ||
-      compareNames(a.label, b.label),
+      compareNames({name: a.label}, {name: b.label}),
   );
 
 export function RelationshipList({

@@ -8,7 +8,6 @@ import {Card} from '@/components/atoms/Card';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Touchable} from '@/components/atoms/Touchable';
-import {dotted} from '@/i18n/format';
 import {scaled} from '@/theme/text-scale';
 import {size, space} from '@/theme/tokens';
 import {useDebtFacts} from '../use-debt-facts';
@@ -16,7 +15,7 @@ import {DebtCheckbox} from './DebtCheckbox';
 
 export const DebtCard = memo(function DebtCard({debt}: {debt: Debt}) {
   const navigation = useNavigation();
-  const {kind, place, taxpayer, badge, label} = useDebtFacts(debt);
+  const {details, badge, label} = useDebtFacts(debt);
   const pending = debt.status === 'pending';
   return (
     <Card flush style={styles.card}>
@@ -36,7 +35,7 @@ export const DebtCard = memo(function DebtCard({debt}: {debt: Debt}) {
           />
         </Stack>
         <Text variant="small" tone="secondary">
-          {dotted(kind, place, taxpayer)}
+          {details}
         </Text>
         <Badge {...badge} />
       </Touchable>

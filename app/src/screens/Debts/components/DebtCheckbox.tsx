@@ -1,6 +1,13 @@
 import type {Debt} from '@guiche/core/api/records';
 import {selectionObstacleOf} from '@guiche/core/debts/selection';
-import {type ReactElement, use} from 'react';
+import {
+  memo,
+  type ReactElement,
+  type RefObject,
+  use,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '@/components/atoms/Icon';
 import {Touchable} from '@/components/atoms/Touchable';
@@ -15,15 +22,15 @@ interface Props {
   label: string;
 }
 
-/** A box that cannot be ticked still answers a press, with the reason. */
-export function DebtCheckbox({debt, label}: Props): ReactElement | null {
+const Box = memo(function Box(props: {
+  label: string;
+  checked: boolean;
+  blocked: boolean;
+  toggle: RefObject<() => void>;
+}) {
+  const {label, checked, blocked, toggle} = props;
   const {t} = useTranslation('debts');
   const styles = useStyles();
-  const selection = use(SelectionContext);
-  const calendar = useAppSelector(selectTodayByCity);
-  if (!selection) return null;
-  const checked = selection.has(debt);
-  const blocked = selectionObstacleOf(debt, selection.debts, calendar) !== null;
   const unticked = blocked ? 'block' : 'check-box-outline-blank';
   return (
     <Touchable
@@ -31,13 +38,30 @@ export function DebtCheckbox({debt, label}: Props): ReactElement | null {
       label={t('selection.select', {debt: label})}
       checked={checked}
       feedback="tint"
-      onPress={() => selection[checked ? 'remove' : 'add']([debt])}
+      onPress={() => toggle.current()}
       style={[styles.box, checked && styles.checked]}>
       <Icon
         name={checked ? 'check-box' : unticked}
         tone={checked ? 'primary' : 'outline'}
       />
     </Touchable>
+  );
+});
+
+/** A box that cannot be ticked still answers a press, with the reason. */
+export function DebtCheckbox({debt, label}: Props): ReactElement | null {
+  const selection = use(SelectionContext);
+  const calendar = useAppSelector(selectTodayByCity);
+  const checked = selection?.has(debt) ?? false;
+  // Passed by reference, so that a tick redraws only the boxes that change.
+  const toggle = useRef(() => {});
+  useLayoutEffect(() => {
+    toggle.current = () => selection?.[checked ? 'remove' : 'add']([debt]);
+  });
+  if (!selection) return null;
+  const blocked = selectionObstacleOf(debt, selection.debts, calendar) !== null;
+  return (
+    <Box label={label} checked={checked} blocked={blocked} toggle={toggle} />
   );
 }
 

@@ -4,7 +4,6 @@ import {Amount} from '@/components/atoms/Amount';
 import {Badge} from '@/components/atoms/Badge';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
-import {dotted} from '@/i18n/format';
 import type {DebtFacts} from '../use-debt-facts';
 
 interface Props {
@@ -18,7 +17,7 @@ export function DebtSummary({debt, facts}: Props): ReactElement {
       <Stack gap="xs">
         <Text variant="subheading">{debt.description}</Text>
         <Text variant="small" tone="secondary">
-          {dotted(facts.kind, facts.place, facts.taxpayer)}
+          {facts.details}
         </Text>
       </Stack>
       <Stack row wrap gap="sm" justify="space-between">

@@ -13,7 +13,7 @@ import {useCityLabel} from '@/components/organisms/use-city-label';
 import {useAppSelector} from '@/hooks/store';
 import {dotted} from '@/i18n/format';
 import {useIssueSlip} from '@/screens/Slips/use-issue-slip';
-import {space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, space} from '@/theme/tokens';
 import {selectLedger} from '../selectors';
 import type {Selection} from '../use-selection';
 
@@ -43,7 +43,10 @@ export function SelectionBar({selection, filter}: Props): ReactElement {
                 gap="none"
                 role="status"
                 aria-live="polite">
-                <Text variant="small" tone="secondary">
+                <Text
+                  variant="small"
+                  tone="secondary"
+                  maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                   {dotted(
                     t('selection.count', {count: debts.length}),
                     city,
@@ -70,7 +73,11 @@ export function SelectionBar({selection, filter}: Props): ReactElement {
             onPress={() => issue({debtIds: debts.map(debt => debt.id)})}
           />
           {!!disabledReason && (
-            <Text variant="small" tone="secondary" center>
+            <Text
+              variant="small"
+              tone="secondary"
+              center
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {disabledReason}
             </Text>
           )}

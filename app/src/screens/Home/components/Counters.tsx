@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useCardStyles} from '@/components/atoms/Card';
 import {IconTile} from '@/components/atoms/IconTile';
@@ -12,7 +12,7 @@ import {Section} from '@/components/molecules/Section';
 import {useAppSelector} from '@/hooks/store';
 import {spoken} from '@/i18n/format';
 import {scaled} from '@/theme/text-scale';
-import {size} from '@/theme/tokens';
+import {size, space} from '@/theme/tokens';
 import {selectCounters} from '../selectors';
 
 const COUNTERS = [
@@ -41,18 +41,16 @@ export function Counters(): ReactElement {
               label={spoken(`${t(name)}: ${counts[name]}`, note)}
               onPress={() => navigation.navigate(route)}
               style={[card.card, card.padded, styles.cell]}>
-              <Stack row justify="space-between">
-                <IconTile name={icon} />
-                <Text variant="title" tabular>
+              <IconTile name={icon} />
+              <View>
+                <Text variant="strong">{t(name)}</Text>
+                <Text variant="title" tabular style={styles.count}>
                   {counts[name]}
                 </Text>
-              </Stack>
-              <Stack gap="none">
-                <Text variant="strong">{t(name)}</Text>
                 <Text variant="small" tone="secondary">
                   {note}
                 </Text>
-              </Stack>
+              </View>
             </Touchable>
           );
         })}
@@ -62,5 +60,12 @@ export function Counters(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Read after its name, and drawn beside the tile above it.
+  count: {
+    position: 'absolute',
+    right: 0,
+    bottom: '100%',
+    marginBottom: space.lg + space.xs,
+  },
   cell: {flexGrow: 1, flexShrink: 1, flexBasis: scaled(size.donut)},
 });

@@ -15,7 +15,7 @@ import {useDeferred} from '@/components/use-deferred';
 import {formatPercent, spoken} from '@/i18n/format';
 import {scaled} from '@/theme/text-scale';
 import {useTheme} from '@/theme/theme';
-import {radius, size, space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, radius, size, space} from '@/theme/tokens';
 import type {Overview} from '../selectors';
 import {useOpenDebts} from '../use-open-debts';
 
@@ -39,7 +39,7 @@ function LegendRow(props: {
   const name = t(`status.${props.status}`);
   return (
     <Touchable
-      label={spoken(name, formatCents(cents), formatPercent(tenths))}
+      label={spoken(name, formatPercent(tenths), formatCents(cents))}
       onPress={() => openDebts(props.status)}
       style={styles.legendRow}>
       <View style={[styles.dot, {backgroundColor: props.color}]} />
@@ -81,7 +81,7 @@ function Chart({
         <View aria-hidden style={StyleSheet.absoluteFill}>
           {Donut && <Donut slices={slices} />}
         </View>
-        <Text variant="title" tabular maxFontSizeMultiplier={1.3}>
+        <Text variant="title" tabular maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {count}
         </Text>
         <Text variant="tab" tone="secondary">

@@ -1,4 +1,5 @@
 import type {Debt, Offer} from '@guiche/core/api/records';
+import {formatCents} from '@guiche/core/money/cents';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +7,7 @@ import {Card} from '@/components/atoms/Card';
 import {Divider} from '@/components/atoms/Divider';
 import {Touchable} from '@/components/atoms/Touchable';
 import {Section} from '@/components/molecules/Section';
+import {spoken} from '@/i18n/format';
 import {DebtSummary} from '@/screens/Debts/components/DebtSummary';
 import {OfferPanel} from '@/screens/Debts/components/OfferPanel';
 import {PayButton} from '@/screens/Debts/components/PayButton';
@@ -24,7 +26,12 @@ export function NextBill({bill, offer}: Props): ReactElement {
     <Section title={t('nextBill')}>
       <Card gap="lg">
         <Touchable
-          label={facts.label}
+          label={spoken(
+            bill.description,
+            facts.details,
+            formatCents(bill.amountCents),
+            facts.badge.label,
+          )}
           onPress={() => navigation.navigate('Debt', {debtId: bill.id})}>
           <DebtSummary debt={bill} facts={facts} />
         </Touchable>

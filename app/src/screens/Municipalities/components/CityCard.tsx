@@ -4,8 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '@/components/atoms/Card';
 import {IconButton} from '@/components/atoms/IconButton';
+import {Stack} from '@/components/atoms/Stack';
 import {Row} from '@/components/molecules/Row';
-import {space} from '@/theme/tokens';
+import {scaled} from '@/theme/text-scale';
+import {size, space} from '@/theme/tokens';
 import {useCityRow} from '../use-city-row';
 import {StarButton} from './StarButton';
 
@@ -22,18 +24,25 @@ export function CityCard({link, onUnlink}: Props): ReactElement {
       <View style={styles.row}>
         <Row {...row} accessory={false} />
       </View>
-      <StarButton link={link} />
-      <IconButton
-        icon="link-off"
-        tone="secondary"
-        label={t('unlink.button', {city: row.title})}
-        onPress={onUnlink}
-      />
+      <Stack row gap="none">
+        <StarButton link={link} />
+        <IconButton
+          icon="link-off"
+          tone="secondary"
+          label={t('unlink.button', {city: row.title})}
+          onPress={onUnlink}
+        />
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', paddingRight: space.xs},
-  row: {flex: 1},
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingRight: space.xs,
+  },
+  row: {flexGrow: 1, flexShrink: 1, flexBasis: scaled(size.donut)},
 });

@@ -5,6 +5,7 @@ import {Button} from '@/components/atoms/Button';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Field} from '@/components/molecules/Field';
+import {DemoMailbox} from '@/screens/Account/components/DemoMailbox';
 import {Sheet} from '@/components/molecules/Sheet';
 import {cityLabel} from '@/i18n/format';
 import {fieldText, problemText, withCityPhone} from '@/i18n/messages';
@@ -38,6 +39,7 @@ export function ProofSheet({
           )}
         </Text>
       </Stack>
+      {proof?.codeSent && <DemoMailbox />}
       <Field
         label={t('code')}
         icon="key"
