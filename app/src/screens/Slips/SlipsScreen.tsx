@@ -5,14 +5,16 @@ import {
 } from '@guiche/core/payments/slip-standing';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {Section} from '@/components/molecules/Section';
+import {Text} from '@/components/atoms/Text';
 import {Screen} from '@/components/molecules/Screen';
 import {CachedList} from '@/components/organisms/CachedList';
 import {useAppSelector} from '@/hooks/store';
 import type {ScreenProps} from '@/navigation/types';
 import {selectRecords} from '@/store/records/selectors';
 import type {RootState} from '@/store/types';
+import {space} from '@/theme/tokens';
 import {SlipCard} from './components/SlipCard';
 import {selectStanding} from './selectors';
 
@@ -48,7 +50,9 @@ export function SlipsScreen({navigation}: ScreenProps<'Slips'>): ReactElement {
         keyOf={entry => (typeof entry === 'string' ? entry : entry.id)}
         renderItem={entry =>
           typeof entry === 'string' ? (
-            <Section title={t(`list.${entry}`)} />
+            <Text variant="subheading" heading={2} style={styles.heading}>
+              {t(`list.${entry}`)}
+            </Text>
           ) : (
             <SlipCard slip={entry} onOpen={open} />
           )
@@ -63,3 +67,5 @@ export function SlipsScreen({navigation}: ScreenProps<'Slips'>): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({heading: {marginTop: space.md}});

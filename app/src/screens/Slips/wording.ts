@@ -37,9 +37,9 @@ export function whenOf(
   timeZone: string | undefined,
   t: T,
 ): string {
-  const paidAt = slip.paidAt ?? slip.review?.paidAt;
+  const {paidAt} = slip;
   if (paidAt) return t('when.paid', {when: formatInstant(paidAt, timeZone)});
-  if (slip.retiredBy || standing === 'paid') {
+  if (slip.retiredBy || slip.review || standing === 'paid') {
     return t('when.issued', {when: formatInstant(slip.issuedAt, timeZone)});
   }
   const day = formatDay(slip.dueDate);
