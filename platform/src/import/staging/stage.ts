@@ -17,7 +17,8 @@ import {
 } from './layout';
 import type {Session} from './session';
 
-const CHARACTERS_PER_COPY = 500_000;
+// Small, so that a batch's text dies young instead of loading the collector.
+const CHARACTERS_PER_COPY = 100_000;
 
 /** A staged row's place, as SQL gives it. */
 export interface StagedPlace {

@@ -5,6 +5,7 @@ import {quote, Unreadable} from '../problems';
 
 export type Reader<Value> = (cell: Cell) => Value;
 
+const MAX_SPELLINGS = 500;
 const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
 const ODD_CHARACTERS = /[^ -~\u00a1-\u00ac\u00ae-\u00ff]| {2}/;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
@@ -92,9 +93,12 @@ export function oneOf<Value extends string>(
   const choices = entries.map(([, [word]]) => word).join(', ');
   return cell => {
     const text = String(cell);
+    const met = known.get(text);
+    if (met) return met;
     // Signs carry meaning in a number, so "-1" is not "1".
-    const value =
-      known.get(text) ?? (/\d/.test(text) ? null : known.get(wordKey(text)));
+    const value = /\d/.test(text) ? undefined : known.get(wordKey(text));
+    // A file repeats a few spellings, and folding each row's is slow.
+    if (value && known.size < MAX_SPELLINGS) known.set(text, value);
     if (value) return value;
     throw new Unreadable(`${quote(cell)} is not one of: ${choices}.`);
   };
