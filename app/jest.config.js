@@ -10,6 +10,7 @@ const SHIPPED_AS_ES_MODULES = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'marked',
   'gifted-charts-core',
 ];
 

@@ -1,3 +1,4 @@
+import {charterSlice} from '@/screens/Charter/slice';
 import {debtFilterSlice} from '@/screens/Debts/filter-slice';
 import {slipNotesSlice} from '@/screens/Slips/slice';
 import {deleteFiles} from '@/services/device/files';
@@ -10,6 +11,7 @@ import {syncSlice} from './sync/slice';
 /** Every slice that the wipe resets, with the fields that outlive a restart. */
 export const slices = {
   account: persisted(accountSlice, ['snapshot', 'stamp']),
+  charter: persisted(charterSlice, ['kept', 'marks', 'chosenId']),
   clock: persisted(clockSlice, ['offsetMs']),
   debtFilter: transient(debtFilterSlice),
   // Saved one city and collection at a time, by records/persistence.ts.

@@ -69,6 +69,7 @@ export async function openRuntime(backend: Backend): Promise<Runtime> {
   let syncer: Syncer | undefined;
   const store = createStore(vault, {
     ...services,
+    vault,
     async syncer(): Promise<Syncer> {
       const {createSyncer} = await import('./sync/syncer');
       return (syncer ??= createSyncer(store, services.call));

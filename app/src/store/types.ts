@@ -1,4 +1,5 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {TextStorage} from '@/services/device/storage';
 import type {Services} from '@/services/services';
 import type {DisplayState} from './display/slice';
 import type {slices} from './features';
@@ -12,6 +13,8 @@ export type RootState = {
 } & {session: SessionState; display: DisplayState};
 
 export interface ThunkTools extends Services {
+  /** For what is too large to be read at every start. */
+  vault: TextStorage;
   syncer(): Promise<Syncer>;
   /** Resolves when every change so far is in storage. */
   flush(): Promise<void>;

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Row} from '@/components/molecules/Row';
+import {RowGroup} from '@/components/molecules/RowGroup';
+import {useAppSelector} from '@/hooks/store';
+import {cityLabel} from '@/i18n/format';
+import {selectKept} from '../slice';
+
+/** For Welcome with no connection: the charters that still open. */
+export function KeptCharters(): ReactElement | null {
+  const {t} = useTranslation('charter');
+  const navigation = useNavigation();
+  const kept = useAppSelector(selectKept);
+  if (kept.length === 0) return null;
+  return (
+    <RowGroup>
+      {kept.map(city => (
+        <Row
+          key={city.id}
+          icon="menu-book"
+          title={t('titleOf', {city: cityLabel(city)})}
+          onPress={() =>
+            navigation.navigate('Charter', {municipalityId: city.id})
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}

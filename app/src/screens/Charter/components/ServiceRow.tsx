@@ -1,0 +1,84 @@
+import type {CharterService} from '@guiche/core/charter/schema';
+import type {Piece} from '@guiche/core/charter/search/highlight';
+import {deadlineText} from '@guiche/core/charter/wording';
+import {memo, type ReactElement} from 'react';
+import {Text as NativeText} from 'react-native';
+import {Card} from '@/components/atoms/Card';
+import {Icon} from '@/components/atoms/Icon';
+import {Stack} from '@/components/atoms/Stack';
+import {Text} from '@/components/atoms/Text';
+import {Touchable} from '@/components/atoms/Touchable';
+import {dotted, spoken} from '@/i18n/format';
+import {makeStyles} from '@/theme/theme';
+import {space} from '@/theme/tokens';
+import {fontFamily} from '@/theme/typography';
+import {useCharterWords} from '../use-charter';
+
+interface Props {
+  service: CharterService;
+  /** The title, cut where it matches the search. */
+  pieces?: Piece[];
+  onOpen: (serviceId: string) => void;
+}
+
+function looksTheSame(a: Props, b: Props): boolean {
+  return (
+    a.service === b.service &&
+    a.onOpen === b.onOpen &&
+    JSON.stringify(a.pieces) === JSON.stringify(b.pieces)
+  );
+}
+
+export const ServiceRow = memo(function ServiceRow({
+  service,
+  pieces,
+  onOpen,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const words = useCharterWords();
+  const {id, title, category, department, deadline, free} = service;
+  const facts = [
+    category ?? department,
+    deadline.kind !== 'unknown' && deadlineText(deadline, words),
+    free && words.free,
+  ];
+  return (
+    <Card flush>
+      <Touchable
+        label={spoken(title, ...facts)}
+        onPress={() => onOpen(id)}
+        feedback="tint"
+        style={styles.row}>
+        <Stack grow gap="xs">
+          <Text variant="strong" style={pieces && styles.plain}>
+            {pieces?.map(({text, matched}, at) =>
+              matched ? (
+                <NativeText key={at} style={styles.match}>
+                  {text}
+                </NativeText>
+              ) : (
+                text
+              ),
+            ) ?? title}
+          </Text>
+          <Text variant="small" tone="secondary">
+            {dotted(...facts)}
+          </Text>
+        </Stack>
+        <Icon name="chevron-right" />
+      </Touchable>
+    </Card>
+  );
+}, looksTheSame);
+
+const useStyles = makeStyles(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  plain: {fontFamily: fontFamily.regular},
+  match: {fontFamily: fontFamily.bold, backgroundColor: colors.tile},
+}));
