@@ -14,6 +14,7 @@ export const OUTLIVE_THE_ACCOUNT: Record<string, string> = {
 /** A name that ends in `.*` stands for a library's whole schema. */
 export const FREE_OF_PERSONAL_DATA: Record<string, string> = {
   'public.municipalities': 'Cities and their platforms',
+  'public.charters': "Each city's public service charter",
   'public.socket_io_attachments': 'Events carry only kinds and random ids',
   'drizzle.*': 'Applied migrations',
   'pgboss.*': 'Jobs carry no data; they only say when to look',
