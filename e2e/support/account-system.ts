@@ -44,7 +44,6 @@ export function useAccountSystem() {
 
   return {
     rig: () => rig,
-    rig: () => rig,
     newPage: () => newPhone(browser, web.origin),
     mailTo: (email: string) => rig.mailbox.list(email),
     lastCode: (email: string) => lastCode(rig, email),

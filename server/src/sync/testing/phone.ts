@@ -84,7 +84,7 @@ export async function newPhone(
   const call = as(await unbound(account.bindDevice, {body: {code, platform}}));
 
   return {
-    ...{cpf, house, call, ...person},
+    ...{cpf, house, call, password: PASSWORD, ...person},
     /** A platform id that no other taxpayer has. */
     id: (name: string): string => `${name}-${own}`,
     debt: (name: string, fields?: Partial<RegisterInput<'debts'>>) =>

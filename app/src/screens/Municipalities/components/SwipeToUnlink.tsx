@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useRef} from 'react';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -19,6 +19,8 @@ export function SwipeToUnlink({onSwipe, children}: Props): ReactElement {
   const {t} = useTranslation('cities');
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
+  // A browser ends a drag with a click, which would open the city.
+  const [dragging, setDragging] = useState(false);
   return (
     <GestureHandlerRootView style={styles.root}>
       <Swipeable
@@ -26,6 +28,8 @@ export function SwipeToUnlink({onSwipe, children}: Props): ReactElement {
         overshootRight={false}
         rightThreshold={size.touch}
         containerStyle={styles.root}
+        onSwipeableOpenStartDrag={() => setDragging(true)}
+        onSwipeableClose={() => setDragging(false)}
         onSwipeableWillOpen={() => {
           row.current?.close();
           onSwipe();
@@ -38,7 +42,7 @@ export function SwipeToUnlink({onSwipe, children}: Props): ReactElement {
             </Text>
           </View>
         )}>
-        {children}
+        <View style={dragging && styles.inert}>{children}</View>
       </Swipeable>
     </GestureHandlerRootView>
   );
@@ -46,6 +50,7 @@ export function SwipeToUnlink({onSwipe, children}: Props): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
   root: {overflow: 'visible'},
+  inert: {pointerEvents: 'box-only'},
   action: {
     width: size.textBlock,
     alignItems: 'center',
