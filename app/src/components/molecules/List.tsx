@@ -1,4 +1,10 @@
-import {type ReactElement, type ReactNode, useCallback} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {space} from '@/theme/tokens';
@@ -20,6 +26,8 @@ export interface Props<Item> extends Refreshable {
   header?: ReactNode;
   footer?: ReactNode;
   onEndReached?: () => void;
+  /** The list goes back to its top when this changes. */
+  topWhen?: unknown;
 }
 
 const idOf = (item: unknown): string => (item as {id: string}).id;
@@ -28,6 +36,10 @@ export function List<Item>(props: Props<Item>): ReactElement {
   const {items, renderItem, keyOf = idOf, error, onRetry, header} = props;
   const {t} = useTranslation();
   const retry = onRetry && {label: t('retry'), onPress: onRetry};
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [props.topWhen]);
   const render = useCallback(
     ({item}: {item: Item}) => renderItem(item),
     [renderItem],
@@ -40,6 +52,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
 
   return (
     <FlatList
+      ref={list}
       data={items}
       renderItem={render}
       keyExtractor={keyOf}

@@ -46,8 +46,14 @@ export function CitiesScreen(): ReactElement {
         empty={noCities}
         renderItem={link => {
           const ask = (): void => unlink.ask(link);
-          const card = <CityCard link={link} onUnlink={ask} />;
-          return Swipe ? <Swipe onSwipe={ask}>{card}</Swipe> : card;
+          const card = (dragging: boolean): ReactElement => (
+            <CityCard
+              link={link}
+              held={dragging || !!unlink.dialog}
+              onUnlink={ask}
+            />
+          );
+          return Swipe ? <Swipe onSwipe={ask}>{card}</Swipe> : card(false);
         }}
       />
       {unlink.dialog}

@@ -13,16 +13,18 @@ import {StarButton} from './StarButton';
 
 interface Props {
   link: Link;
+  /** A browser ends a swipe with a click, which must not open the city. */
+  held: boolean;
   onUnlink: () => void;
 }
 
-export function CityCard({link, onUnlink}: Props): ReactElement {
+export function CityCard({link, held, onUnlink}: Props): ReactElement {
   const {t} = useTranslation('cities');
   const row = useCityRow(link);
   return (
     <Card flush style={styles.card}>
       <View style={styles.row}>
-        <Row {...row} accessory={false} />
+        <Row {...row} accessory={false} disabled={held} />
       </View>
       <Stack row gap="none">
         <StarButton link={link} />

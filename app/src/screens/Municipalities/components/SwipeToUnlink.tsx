@@ -12,14 +12,13 @@ import {radius, size, space} from '@/theme/tokens';
 
 interface Props {
   onSwipe: () => void;
-  children: ReactNode;
+  children: (dragging: boolean) => ReactNode;
 }
 
 export function SwipeToUnlink({onSwipe, children}: Props): ReactElement {
   const {t} = useTranslation('cities');
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
-  // A browser ends a drag with a click, which would open the city.
   const [dragging, setDragging] = useState(false);
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -42,7 +41,7 @@ export function SwipeToUnlink({onSwipe, children}: Props): ReactElement {
             </Text>
           </View>
         )}>
-        <View style={dragging && styles.inert}>{children}</View>
+        {children(dragging)}
       </Swipeable>
     </GestureHandlerRootView>
   );
@@ -50,7 +49,6 @@ export function SwipeToUnlink({onSwipe, children}: Props): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
   root: {overflow: 'visible'},
-  inert: {pointerEvents: 'box-only'},
   action: {
     width: size.textBlock,
     alignItems: 'center',
