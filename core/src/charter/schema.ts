@@ -95,7 +95,9 @@ function channelsNamedIn(names: string): Channel[] {
   });
 }
 
-function complete(given: z.output<typeof givenService>): CharterService {
+function complete(
+  given: z.output<typeof givenService>,
+): z.input<typeof charterService> {
   const settled = settleDeadline(given.deadline, given.deadlineDays);
   const channels = given.channels?.length
     ? given.channels

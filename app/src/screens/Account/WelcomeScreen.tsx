@@ -11,6 +11,7 @@ import {Section} from '@/components/molecules/Section';
 import {useAppSelector} from '@/hooks/store';
 import {problemText} from '@/i18n/messages';
 import type {ScreenProps} from '@/navigation/types';
+import {KeptCharters} from '@/screens/Charter/components/KeptCharters';
 import {selectSession} from '@/store/session/selectors';
 import {AvailabilityRow} from './components/AvailabilityRow';
 import {CityResults} from './components/CityResults';
@@ -49,6 +50,7 @@ export function WelcomeScreen({
           text={text}
           renderCity={city => <AvailabilityRow key={city.id} city={city} />}
         />
+        <KeptCharters />
       </Section>
       <Button
         variant="ghost"

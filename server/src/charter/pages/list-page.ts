@@ -153,7 +153,7 @@ export async function listPage(
         : nothing(listing, findings?.suggestions),
       findings && categories,
       contacts.length > 0 &&
-        card('Fale com a prefeitura', channelList(contacts)),
+        card('Fale com a prefeitura', channelList(contacts, charter)),
       updatedNote(charter.updatedOn),
     ],
   };

@@ -60,10 +60,12 @@ export function card(title: string, content: Content): Html {
   </section>`;
 }
 
-function channelItem(channel: Channel): Html {
+function channelItem(channel: Channel, city: string): Html {
   const {kind, label, value, hours} = channel;
   const link =
-    kind === 'counter' && value ? webMapLink(value) : channelLink(channel);
+    kind === 'counter' && value
+      ? webMapLink(`${value}, ${city}`)
+      : channelLink(channel);
   return html`<li>
     <h3>${CHARTER_WORDS.channels[kind]}</h3>
     ${label && html`<p>${label}</p>`}
@@ -72,9 +74,9 @@ function channelItem(channel: Channel): Html {
   </li>`;
 }
 
-export function channelList(channels: Channel[]): Html {
+export function channelList(channels: Channel[], {city}: CityCharter): Html {
   return html`<ul class="plain">
-    ${channels.map(channelItem)}
+    ${channels.map(channel => channelItem(channel, city.name))}
   </ul>`;
 }
 

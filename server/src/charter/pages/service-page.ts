@@ -86,7 +86,7 @@ export function servicePage(
       ),
       card(
         'Onde pedir',
-        channels.length > 0 ? channelList(channels) : NOT_STATED,
+        channels.length > 0 ? channelList(channels, charter) : NOT_STATED,
       ),
       commitments(service),
       updatedNote(service.updatedOn),

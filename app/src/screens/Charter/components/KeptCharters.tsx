@@ -7,7 +7,7 @@ import {useAppSelector} from '@/hooks/store';
 import {cityLabel} from '@/i18n/format';
 import {selectKept} from '../slice';
 
-/** For Welcome with no connection: the charters that still open. */
+/** The charters on the phone, which open with no connection too. */
 export function KeptCharters(): ReactElement | null {
   const {t} = useTranslation('charter');
   const navigation = useNavigation();
