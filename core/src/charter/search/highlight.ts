@@ -1,4 +1,5 @@
 import {fold} from '../../text/fold';
+import {Memo} from './memo';
 import type {Query} from './readings';
 import {isStopWord, WORD, type Word} from './words';
 
@@ -7,6 +8,8 @@ export interface Piece {
   matched: boolean;
 }
 
+const folded = new Memo<string>();
+
 /** Cuts a text into pieces, marking the words that answer the query. */
 export function highlight(
   text: string,
@@ -14,7 +17,11 @@ export function highlight(
   read: (spelling: string) => Word,
 ): Piece[] {
   const found = [...text.matchAll(WORD)]
-    .map(({0: written, index}) => ({written, index, spelling: fold(written)}))
+    .map(({0: written, index}) => ({
+      written,
+      index,
+      spelling: folded.get(written, () => fold(written)),
+    }))
     .filter(({spelling}) => !isStopWord(spelling))
     .map(word => ({
       ...word,

@@ -5,7 +5,7 @@ import {
   SHORTEST_ACRONYM,
 } from './initials';
 import type {Synonyms} from './synonyms';
-import type {Vocabulary} from './vocabulary';
+import type {Guess, Vocabulary} from './vocabulary';
 import {TRUST} from './weights';
 import {formTerm, isStopWord, spellingsIn, wordOf, type Word} from './words';
 
@@ -35,8 +35,6 @@ function wordsOfQuery(text: string): Word[] {
   const kept = telling.length > 0 ? telling : spellings.slice(-1);
   return kept.slice(0, MAX_WORDS).map(wordOf);
 }
-
-type Guess = [terms: string[], trust: number];
 
 function correctionsOf(word: Word, vocabulary: Vocabulary): Guess {
   const {length} = word.spelling;
@@ -135,9 +133,15 @@ export function readQuery(
   synonyms: Synonyms,
 ): Query {
   const words = wordsOfQuery(text);
-  const byWord = words.map((word, at) =>
-    readingsOf(guessesFor(word, at === words.length - 1, vocabulary), at),
-  );
+  function guessesAt(word: Word, at: number): Guess[] {
+    const isLast = at === words.length - 1;
+    // After other words, one letter says too little to be worth finishing.
+    if (at > 0 && word.spelling.length === 1) return [[[word.term], 1]];
+    return vocabulary.guesses.get(`${word.spelling} ${isLast}`, () =>
+      guessesFor(word, isLast, vocabulary),
+    );
+  }
+  const byWord = words.map((word, at) => readingsOf(guessesAt(word, at), at));
   const readings = [
     ...byWord.flat(),
     ...words.flatMap((word, at) => splitReadings(word, at, vocabulary)),
@@ -156,7 +160,9 @@ export function readLoosely({words}: Query, vocabulary: Vocabulary): Query {
       [
         [vocabulary.corrections(word, slips), TRUST.secondTypo],
         [
-          vocabulary.relatives(word.form.slice(0, SHORTEST_ROOT - 1)),
+          vocabulary.completions(
+            wordOf(word.spelling.slice(0, SHORTEST_ROOT - 1)),
+          ),
           TRUST.sameRoot,
         ],
       ],

@@ -27,7 +27,7 @@ export interface Pacing {
   pause(): Promise<void>;
 }
 
-const REREAD_CANDIDATES = 30;
+const REREAD_CANDIDATES = 20;
 const MAX_SUGGESTIONS = 5;
 /** A service scoring under this share of the best one is noise. */
 const NOISE = 0.2;
@@ -55,7 +55,8 @@ async function buildInSlices(
   {sliceMs, pause}: Pacing,
 ): Promise<void> {
   let sliceEnd = performance.now() + sliceMs;
-  for (const _ of index.build()) {
+  const steps = index.build();
+  while (!steps.next().done) {
     if (performance.now() < sliceEnd) continue;
     await pause();
     sliceEnd = performance.now() + sliceMs;

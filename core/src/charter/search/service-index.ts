@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
 import type {CharterService} from '../schema';
 import {acronymsOf, namesIn} from './initials';
+import {Memo} from './memo';
 import {Vocabulary} from './vocabulary';
 import {FIELD_WEIGHTS, SATURATION} from './weights';
 import {formTerm, wordsIn, type Word} from './words';
@@ -23,7 +24,6 @@ export interface Postings {
   rarity: number;
 }
 
-const MAX_CACHED_TERMS = 2000;
 const BM25 = {k: 1.5, b: 0.7, d: 0};
 
 function rarityOf(holders: number, total: number): number {
@@ -46,7 +46,7 @@ function withoutAddresses(text: string): string {
 export class ServiceIndex {
   readonly vocabulary = new Vocabulary();
   readonly entries: IndexedService[];
-  private readonly cache = new Map<string, Postings>();
+  private readonly cache = new Memo<Postings>();
   private readonly fields = FIELDS.map(name => ({
     name,
     index: new MiniSearch<{id: number; terms: string}>({
@@ -72,20 +72,14 @@ export class ServiceIndex {
       for (const [id, entry] of this.entries.entries()) {
         const terms = this.termsOf(entry, name);
         if (terms.length > 0) index.add({id, terms: terms.join(' ')});
-        if (this.cache.size > 0) this.cache.clear();
+        this.cache.forget();
         yield;
       }
     }
   }
 
   postings(term: string): Postings {
-    let postings = this.cache.get(term);
-    if (!postings) {
-      if (this.cache.size >= MAX_CACHED_TERMS) this.cache.clear();
-      postings = this.lookUp(term);
-      this.cache.set(term, postings);
-    }
-    return postings;
+    return this.cache.get(term, () => this.lookUp(term));
   }
 
   private lookUp(term: string): Postings {

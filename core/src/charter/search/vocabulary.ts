@@ -1,5 +1,9 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import {Memo} from './memo';
 import {wordOf, type Word} from './words';
+
+/** Terms that a typed word may stand for, and how far to believe it. */
+export type Guess = [terms: string[], trust: number];
 
 interface Entry extends Word {
   uses: number;
@@ -30,6 +34,8 @@ function swapsOf(spelling: string): string[] {
 
 /** The words that a charter uses, to finish and to correct what is typed. */
 export class Vocabulary {
+  /** Good until another word is learnt. */
+  readonly guesses = new Memo<Guess[]>();
   private readonly entries = new Map<string, Entry>();
   private readonly bySpelling = new SearchableMap<Entry>();
   private readonly byForm = new SearchableMap<Entry>();
@@ -43,6 +49,7 @@ export class Vocabulary {
       this.bySpelling.set(spelling, entry);
       if (!this.byForm.has(entry.form)) this.byForm.set(entry.form, entry);
     }
+    this.guesses.forget();
     entry.uses += prominence;
     return entry;
   }
@@ -60,7 +67,9 @@ export class Vocabulary {
     const spelled = [...this.bySpelling.atPrefix(spelling).values()];
     const byEar =
       spelled.length === 0 ? this.byForm.atPrefix(form).values() : [];
-    return mostUsedTerms([...spelled, ...byEar], MAX_COMPLETIONS);
+    // A short start has common endings, and each is slow to look up.
+    const limit = Math.min(MAX_COMPLETIONS, 2 + 2 * spelling.length);
+    return mostUsedTerms([...spelled, ...byEar], limit);
   }
 
   /** Longer words built on a root: "pescador" for "pesca". */

@@ -21,7 +21,7 @@ const STOP_WORDS = new Set(
 const LONGEST_WORD = 40;
 
 /** Runs of letters and digits, with any accents still on them. */
-export const WORD = /[0-9A-Za-zªºÀ-ÖØ-öø-ɏ\u0300-\u036f]+/g;
+export const WORD = /(?:[0-9A-Za-zªºÀ-ÖØ-öø-ɏ][\u0300-\u036f]*)+/g;
 
 export function isStopWord(spelling: string): boolean {
   return STOP_WORDS.has(spelling);

@@ -11,10 +11,14 @@ import {Section} from '@/components/molecules/Section';
 import {problemText} from '@/i18n/messages';
 import {useCharter} from '../use-charter';
 import {useFindings} from '../use-findings';
+import {usePause} from '../use-pause';
 import {ALL_SERVICES, useShelf} from '../use-shelf';
 import {ChannelList} from './ChannelList';
 import {ServiceRow} from './ServiceRow';
 import {ShelfChips} from './ShelfChips';
+
+/** What fits above a keyboard. The rest is drawn when typing pauses. */
+const ROWS_WHILE_TYPING = 5;
 
 interface Props {
   municipalityId: string;
@@ -31,6 +35,7 @@ export const ServiceList = memo(function ServiceList({
   const [shelf, setShelf] = useState(ALL_SERVICES);
   const shelved = useShelf(municipalityId, charter, shelf);
   const {findings, indexing} = useFindings(charter, query);
+  const paused = usePause(query);
   const contacts = useMemo(
     () => (charter ? contactChannels(charter.city.contacts) : []),
     [charter],
@@ -73,23 +78,25 @@ export const ServiceList = memo(function ServiceList({
       </Text>
     </>
   );
-  const footer = charter && !unfinished && (
-    <Stack gap="lg">
-      {!!findings?.suggestions.length && (
-        <Section title={t('suggestions')}>
-          {findings.suggestions.map(row)}
-        </Section>
-      )}
-      {contacts.length > 0 && (
-        <Section title={t('contact')}>
-          <ChannelList channels={contacts} cityName={charter.city.name} />
-        </Section>
-      )}
-    </Stack>
-  );
+  const footer = charter &&
+    (paused || services.length === 0) &&
+    !unfinished && (
+      <Stack gap="lg">
+        {!!findings?.suggestions.length && (
+          <Section title={t('suggestions')}>
+            {findings.suggestions.map(row)}
+          </Section>
+        )}
+        {contacts.length > 0 && (
+          <Section title={t('contact')}>
+            <ChannelList channels={contacts} cityName={charter.city.name} />
+          </Section>
+        )}
+      </Stack>
+    );
   return (
     <List
-      items={services}
+      items={paused ? services : services.slice(0, ROWS_WHILE_TYPING)}
       renderItem={row}
       topWhen={findings ? query : shelf}
       loading={!charter || unfinished}
