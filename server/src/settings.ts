@@ -24,6 +24,8 @@ export interface ServerSettings {
   metrics?: ListenSettings;
   /** Holds readiness back while the demo fills its cities. */
   isPrepared?: () => boolean;
+  /** `off` leaves erased data in the database's files. */
+  fileRewrite?: 'on' | 'off';
   platformTimeoutMs?: number;
   /** `manual` leaves scheduled jobs to `jobs.run`, for tests with a clock. */
   schedule: 'automatic' | 'manual';

@@ -49,7 +49,11 @@ export const codeField = typedText(40)
   .min(1, 'required');
 
 export const ibgeCode = z.string().regex(/^\d{7}$/, 'invalid');
-export const recordId = z.string().min(1).max(200);
+export const recordId = z
+  .string()
+  .min(1)
+  .max(200)
+  .refine(id => !id.includes('\0'), 'invalid');
 export const day = z.iso.date();
 export const instant = z.iso.datetime({offset: true});
 export const cents = z.int().min(0).max(99_999_999_999);

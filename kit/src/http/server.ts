@@ -59,6 +59,15 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** A connection that was busy at closing would otherwise idle for a minute. */
+function drainOnClose(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), 100);
+    app.server.once('close', () => clearInterval(timer));
+    timer.unref();
+  });
+}
+
 /** Fastify with TLS, problem answers and logs free of personal data. */
 export function createHttpServer(
   {host, certificate, trustedProxies = []}: ListenSettings,
@@ -84,6 +93,7 @@ export function createHttpServer(
   app.setErrorHandler(sendProblem);
   acceptEmptyJson(app);
   logRequests(app);
+  drainOnClose(app);
   if (!certificate && !isLoopback(host)) refuseCleartext(app);
   if (certificate) {
     const server = app.server as unknown as TlsServer;
