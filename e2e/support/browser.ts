@@ -1,0 +1,60 @@
+import {execFileSync} from 'node:child_process';
+import {join} from 'node:path';
+import {packagePath} from '@guiche/kit/paths';
+import axe from 'axe-core';
+import {
+  chromium,
+  type Browser,
+  type BrowserContextOptions,
+  type Page,
+} from 'playwright-core';
+
+export const PHONE = {width: 390, height: 844};
+export const SMALL_PHONE = {width: 320, height: 568};
+
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch({
+    executablePath:
+      process.env.CHROMIUM_PATH ??
+      execFileSync('sh', ['-c', 'command -v chromium']).toString().trim(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
+}
+
+/** A new install: its own storage, in Portuguese, at a phone's size. */
+export async function newPhone(
+  browser: Browser,
+  origin: string,
+  options: BrowserContextOptions = {},
+): Promise<Page> {
+  const context = await browser.newContext({
+    baseURL: origin,
+    viewport: PHONE,
+    locale: 'pt-BR',
+    timezoneId: 'America/Sao_Paulo',
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  context.setDefaultTimeout(30_000);
+  return context.newPage();
+}
+
+export function clipboardOf(page: Page): Promise<string> {
+  return page.evaluate('navigator.clipboard.readText()');
+}
+
+/** Saves the screen as .cache/screens/<name>.png, for a person to look at. */
+export function screenshot(page: Page, name: string): Promise<Buffer> {
+  const path = join(packagePath('.cache/screens'), `${name}.png`);
+  return page.screenshot({path, animations: 'disabled'});
+}
+
+/** What axe finds on the page, one line for each element at fault. */
+export async function accessibilityFaults(page: Page): Promise<string[]> {
+  await page.evaluate(axe.source);
+  const {violations} = await page.evaluate<axe.AxeResults>('axe.run()');
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+  );
+}
