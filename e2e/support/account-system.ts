@@ -32,7 +32,7 @@ export function useAccountSystem() {
 
   beforeAll(async () => {
     [rig, browser] = await Promise.all([startRig(), launchBrowser()]);
-    const webFolder = process.env.WEB_FOLDER ?? packagePath('app/dist');
+    const webFolder = process.env.WEB_FOLDER ?? packagePath('app/dist/web');
     web = await startServer({...rig.server.context.settings, webFolder});
   });
   afterEach(() => Promise.all(browser.contexts().map(one => one.close())));

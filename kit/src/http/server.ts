@@ -2,7 +2,11 @@ import {randomUUID} from 'node:crypto';
 import type {AddressInfo} from 'node:net';
 import type {Server as TlsServer} from 'node:tls';
 import {Refusal} from '@guiche/core/contract/problem';
-import Fastify, {type FastifyBaseLogger, type FastifyInstance} from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
 import {SetupError} from '../config/setup-error';
 import type {Logger} from '../log/logger';
 import {
@@ -82,7 +86,7 @@ export function createHttpServer(
   const app = Fastify({
     ...(certificate && {https: serverTlsOptions(certificate)}),
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     genReqId: () => randomUUID(),
     trustProxy: proxied && trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
