@@ -1,0 +1,10 @@
+import {run} from './run';
+
+const SOURCES = 'core kit server platform cli app bench scripts'.split(' ');
+
+run('prettier --check --log-level warn .');
+run('eslint --max-warnings 0 .');
+for (const folder of SOURCES) run(`tsc -p ${folder}`);
+run('expo export -p android -p ios --output-dir dist/native', 'app');
+run('jest', 'app');
+run('vitest run');
