@@ -2,9 +2,12 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {AppFrame} from '@/components/organisms/AppFrame';
 import {RuntimeProvider} from '@/hooks/services';
 import {setLanguage} from '@/i18n/i18n';
+import {openAlert} from '@/navigation/open-alert';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import {backend} from '@/services/backend';
 import {reportCrash, startCrashReports} from '@/services/crashes/reporting';
+import {runInBackground} from '@/services/notifications/background';
+import {onAlertTapped} from '@/services/notifications/tray';
 import {selectLanguage} from '@/store/display/slice';
 import {openRuntime, type Runtime} from '@/store/runtime';
 import {watch} from '@/store/watch';
@@ -19,6 +22,9 @@ async function start(): Promise<Runtime> {
 
 // Begun before the first render, so the cache is read while fonts load.
 const starting = start();
+
+onAlertTapped(openAlert);
+runInBackground(async () => (await starting).notifications.catchUp());
 
 /** Not `use(starting)`: React holds a suspended tree back for up to 300 ms. */
 function useRuntime(): Runtime | undefined {

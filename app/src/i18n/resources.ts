@@ -12,7 +12,11 @@ import {en as fieldsEn} from './locales/fields/en';
 import {pt as fieldsPt} from './locales/fields/pt';
 import {en as homeEn} from './locales/home/en';
 import {pt as homePt} from './locales/home/pt';
+import {en as notificationsEn} from './locales/notifications/en';
+import {pt as notificationsPt} from './locales/notifications/pt';
+import {en as pdfEn} from './locales/pdf/en';
 import {en as privacyEn} from './locales/privacy/en';
+import {pt as pdfPt} from './locales/pdf/pt';
 import {pt as privacyPt} from './locales/privacy/pt';
 import {en as problemsEn} from './locales/problems/en';
 import {pt as problemsPt} from './locales/problems/pt';
@@ -42,6 +46,8 @@ export const resources = {
     debts: debtsPt,
     fields: fieldsPt,
     home: homePt,
+    notifications: notificationsPt,
+    pdf: pdfPt,
     privacy: privacyPt,
     problems: problemsPt,
     settings: settingsPt,
@@ -61,6 +67,8 @@ export const resources = {
     debts: debtsEn,
     fields: fieldsEn,
     home: homeEn,
+    notifications: notificationsEn,
+    pdf: pdfEn,
     privacy: privacyEn,
     problems: problemsEn,
     settings: settingsEn,

@@ -1,4 +1,5 @@
 import {config} from '@/config/config';
+import type {PushGateway} from './notifications/push-gateway';
 import type {Dial} from './realtime/channel';
 import {failure} from './result';
 import type {Wire} from './transport';
@@ -7,6 +8,8 @@ import type {Wire} from './transport';
 export interface Backend {
   wire: Wire;
   dial: Dial;
+  /** Without one, notifications are fetched over the wire. */
+  push?: PushGateway;
 }
 
 // Zod and socket.io load on first use, after the cache is on screen. In a

@@ -5,9 +5,15 @@ import type {Backend} from '@/services/backend';
 import {openSealedStorage} from '@/services/device/sealed-storage';
 import type {TextStorage} from '@/services/device/storage';
 import {createServices, type Services} from '@/services/services';
+import {selectNotificationCount} from './account/selectors';
 import {startTicker} from './clock/ticker';
 import {displaySlice} from './display/slice';
 import {slices} from './features';
+import {
+  createDelivery,
+  watchSyncs,
+  type Delivery,
+} from './notifications/delivery';
 import {dropUnlinkedCities} from './records/dropped-cities';
 import {
   readShelves,
@@ -26,6 +32,7 @@ import {createVault} from './vault';
 export interface Runtime {
   store: AppStore;
   services: Services;
+  notifications: Delivery;
   /** Starts the clock, the socket and syncing. Gives the way to stop them. */
   goLive(): () => void;
 }
@@ -62,10 +69,17 @@ function createStore(vault: TextStorage, extraArgument: ThunkTools) {
 /** Builds the store and services, and reads the session and cache. No network. */
 export async function openRuntime(backend: Backend): Promise<Runtime> {
   const vault = createVault(openSealedStorage());
-  const services = createServices(backend, {
-    credentials: () => selectSession(store.getState()),
-    onRefused: code => void store.dispatch(endRefusedSession(code)),
-  });
+  const services = createServices(
+    backend,
+    {
+      credentials: () => selectSession(store.getState()),
+      onRefused: code => void store.dispatch(endRefusedSession(code)),
+    },
+    {
+      exists: () => selectNotificationCount(store.getState()) > 0,
+      onSync: listener => watchSyncs(store, listener),
+    },
+  );
   let syncer: Syncer | undefined;
   const store = createStore(vault, {
     ...services,
@@ -96,13 +110,16 @@ export async function openRuntime(backend: Backend): Promise<Runtime> {
   await store.dispatch(restoreSession(session));
   saveShelvesAsTheyChange(store, vault);
   dropUnlinkedCities(store);
+  const notifications = createDelivery(store, services.push);
 
   return {
     store,
     services,
+    notifications,
     goLive() {
       const stops = [
         startTicker(store),
+        notifications.start(),
         syncWhileBound(store, services.realtime),
       ];
       return () => stops.forEach(stop => stop());

@@ -9,6 +9,9 @@ function newPhone() {
     notifications: {granted: false, canAskAgain: true},
     /** What the citizen answers to the system's question. */
     allowsNotifications: true,
+    tray: [] as {title?: string}[],
+    /** When each scheduled notification is due, by its id. */
+    scheduled: new Map<string, number>(),
     isConnected: true,
     networkListeners: new Set<(state: {isConnected: boolean}) => void>(),
     onClose: (close: () => Promise<void>) => closers.push(close),

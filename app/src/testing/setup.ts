@@ -22,6 +22,7 @@ jest.mock(
 jest.mock('expo-localization', () => ({
   getLocales: () => [{languageCode: 'pt', languageTag: 'pt-BR'}],
 }));
+jest.mock('@notifee/react-native', () => require('./native/notifee'));
 jest.mock('expo-crypto', () => require('./native/crypto'));
 jest.mock('expo-file-system', () => require('./native/file-system'));
 jest.mock('expo-secure-store', () => require('./native/modules').secureStore);

@@ -38,11 +38,11 @@ export const mailBindingCode =
 /** Asks for the permission and, given it, tells the server the push token. */
 export const enableNotifications =
   (): AppThunk<Promise<void>> =>
-  async (_, __, {call}) => {
+  async (_, __, {push}) => {
     if ((await askNotificationPermission()) !== 'granted') return;
     // Not awaited: with no push service, iOS may never answer.
     void readPushToken().then(async pushToken => {
-      if (pushToken) await accountFacade(call).setPushToken({pushToken});
+      if (pushToken) await push.register(pushToken);
     });
   };
 
