@@ -1,6 +1,9 @@
 import {accountRoutes} from '@/screens/Account/routes';
+import {certificatesRoutes} from '@/screens/Certificates/routes';
 import {charterRoutes} from '@/screens/Charter/routes';
 import {debtsRoutes} from '@/screens/Debts/routes';
+import {inboxRoutes} from '@/screens/Inbox/routes';
+import {invoicesRoutes} from '@/screens/Invoices/routes';
 import {municipalitiesRoutes} from '@/screens/Municipalities/routes';
 import {privacyRoutes} from '@/screens/Privacy/routes';
 import {processesRoutes} from '@/screens/Processes/routes';
@@ -16,8 +19,11 @@ import type {FeatureRoutes, RouteDeclaration, RouteName} from './types';
 const routes: FeatureRoutes = {
   ...mainRoutes,
   ...accountRoutes,
+  ...certificatesRoutes,
   ...charterRoutes,
   ...debtsRoutes,
+  ...inboxRoutes,
+  ...invoicesRoutes,
   ...municipalitiesRoutes,
   ...privacyRoutes,
   ...processesRoutes,

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowCard} from '@/components/molecules/RowCard';
@@ -9,6 +10,7 @@ export function ProcessList({
   municipalityId?: string;
 }): ReactElement {
   const {t} = useTranslation('processes');
+  const navigation = useNavigation();
   return (
     <RecordList
       collection="processes"
@@ -20,6 +22,7 @@ export function ProcessList({
           title={item.subject}
           subtitle={item.number}
           detail={item.step}
+          onPress={() => navigation.navigate('Process', {processId: item.id})}
         />
       )}
     />

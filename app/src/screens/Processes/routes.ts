@@ -6,4 +6,9 @@ export const processesRoutes: FeatureRoutes = {
     during: ['bound'],
     load: () => require('./ProcessesScreen').ProcessesScreen,
   },
+  Process: {
+    path: 'processos/:processId',
+    during: ['bound'],
+    load: () => require('./ProcessScreen').ProcessScreen,
+  },
 };

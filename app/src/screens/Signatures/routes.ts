@@ -6,4 +6,9 @@ export const signaturesRoutes: FeatureRoutes = {
     during: ['bound'],
     load: () => require('./SignaturesScreen').SignaturesScreen,
   },
+  Signature: {
+    path: 'assinaturas/:signatureId',
+    during: ['bound'],
+    load: () => require('./SignatureScreen').SignatureScreen,
+  },
 };

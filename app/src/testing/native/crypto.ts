@@ -53,3 +53,8 @@ export async function aesDecryptAsync(
   const plain = cipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES));
   return new Uint8Array(Buffer.concat([plain, cipher.final()]));
 }
+
+export const CryptoDigestAlgorithm = {SHA256: 'SHA-256'};
+
+export const digest = (algorithm: string, bytes: Uint8Array<ArrayBuffer>) =>
+  crypto.webcrypto.subtle.digest(algorithm, bytes);

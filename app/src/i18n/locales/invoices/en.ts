@@ -6,4 +6,10 @@ export const en: Translation<typeof pt> = {
   noneHint: 'Service invoices (NFSe) show here.',
   number: 'Invoice {{number}}',
   parties: 'From {{issuer}} to {{taker}}',
+  one: 'Invoice',
+  older: 'Show older invoices',
+  issuedAt: 'Issued on',
+  issuer: 'Issuer',
+  taker: 'Taker',
+  amount: 'Amount',
 };

@@ -3,4 +3,10 @@ export const pt = {
   noneHint: 'As notas de serviço (NFSe) aparecem aqui.',
   number: 'Nota {{number}}',
   parties: 'De {{issuer}} para {{taker}}',
+  one: 'Nota fiscal',
+  older: 'Ver notas mais antigas',
+  issuedAt: 'Emissão',
+  issuer: 'Prestador',
+  taker: 'Tomador',
+  amount: 'Valor',
 } as const;

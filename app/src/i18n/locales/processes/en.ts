@@ -5,4 +5,10 @@ export const en: Translation<typeof pt> = {
   title: 'Processes',
   none: 'No processes',
   noneHint: 'Your processes at the city hall show here.',
+  one: 'Process',
+  number: 'Number',
+  taxpayer: 'Taxpayer',
+  step: 'Current step',
+  timeline: 'Timeline',
+  noMovements: 'Nothing has happened yet.',
 };

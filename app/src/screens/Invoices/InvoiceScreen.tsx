@@ -1,0 +1,46 @@
+import type {Invoice} from '@guiche/core/api/records';
+import {formatDay} from '@guiche/core/dates/day';
+import {formatCents} from '@guiche/core/money/cents';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '@/components/atoms/Card';
+import {Fact} from '@/components/molecules/Fact';
+import {Screen} from '@/components/molecules/Screen';
+import {MissingRecord} from '@/components/organisms/MissingRecord';
+import {RecordPdf} from '@/components/organisms/pdf/RecordPdf';
+import {useAppSelector} from '@/hooks/store';
+import type {ScreenProps} from '@/navigation/types';
+import {selectRecord} from '@/store/records/selectors';
+import type {RootState} from '@/store/types';
+
+function selectInvoice(state: RootState, id: string): Invoice | undefined {
+  return (
+    selectRecord(state, 'invoices', id) ??
+    Object.values(state.olderInvoices)
+      .flatMap(pages => pages.items)
+      .find(invoice => invoice.id === id)
+  );
+}
+
+export function InvoiceScreen({route}: ScreenProps<'Invoice'>): ReactElement {
+  const {t} = useTranslation('invoices');
+  const invoice = useAppSelector(state =>
+    selectInvoice(state, route.params.invoiceId),
+  );
+  if (!invoice) return <MissingRecord title={t('one')} collection="invoices" />;
+  return (
+    <Screen title={t('number', {number: invoice.number})}>
+      <Card>
+        <Fact label={t('issuedAt')} value={formatDay(invoice.issuedAt)} />
+        <Fact label={t('issuer')} value={invoice.issuerName} />
+        <Fact label={t('taker')} value={invoice.takerName} />
+        <Fact
+          strong
+          label={t('amount')}
+          value={formatCents(invoice.amountCents)}
+        />
+      </Card>
+      <RecordPdf document="invoicePdf" record={invoice} />
+    </Screen>
+  );
+}
