@@ -1,5 +1,6 @@
 import {announceChanges} from '@guiche/core/api/municipalities';
 import {API_PREFIX} from '@guiche/core/api/prefix';
+import {isRefusal} from '@guiche/core/contract/problem';
 import {rowsOf} from '@guiche/kit/database/types';
 import {createClient} from '@guiche/kit/http/client';
 import {sha256Hex} from '@guiche/kit/secrets';
@@ -62,7 +63,11 @@ export function startHerald(
       });
       await call(announceChanges, {params: {ibgeCode}});
     } catch (error) {
-      log.warn({err: error, city: ibgeCode}, 'could not announce changes');
+      const reason = isRefusal(error) ? error.extras.detail : undefined;
+      log.warn(
+        {err: error, city: ibgeCode, reason},
+        'could not announce changes',
+      );
       server.told = undefined;
       server.quietUntil = performance.now() + RETRY_MS;
     } finally {
