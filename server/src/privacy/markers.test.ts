@@ -72,7 +72,9 @@ test.runIf(onPostgres)(
   async () => {
     const {rig, cluster, url, lines} = await startApart();
     const {jobs} = rig.server.context;
-    const [leaver, coOwner] = [await newPhone(rig), await newPhone(rig)];
+    const own = {name: 'Zuleica Marcadora', phone: '68987613542'};
+    const leaver = await newPhone(rig, own);
+    const coOwner = await newPhone(rig);
     const marker = 'zq7marcador';
     await rig.write({
       ...papersOf(leaver, marker),
@@ -82,7 +84,7 @@ test.runIf(onPostgres)(
     await useEverything(leaver, marker);
     await coOwner.link();
     const shared = await coOwner.list('debts');
-    const markers = [marker, leaver.cpf, leaver.email];
+    const markers = [marker, leaver.cpf, leaver.email, own.name, own.phone];
     const within = text => markers.filter(one => text.includes(one));
     const dump = () =>
       execFileSync(postgresProgram('pg_dump'), [url]).toString();

@@ -54,11 +54,16 @@ export function openSocket(
 /** A fictitious taxpayer with a house in each given city, and a bound phone. */
 export async function newPhone(
   rig: Rig,
-  {cities = [ACRE], platform = 'android' as 'android' | 'web'} = {},
+  {
+    cities = [ACRE],
+    platform = 'android' as 'android' | 'web',
+    name = 'Pessoa Fictícia',
+    phone = '68999990000',
+  } = {},
 ) {
   const cpf = generateCpf();
   const own = randomUUID();
-  const person = {name: 'Pessoa Fictícia', email: `${own}@example.com`};
+  const person = {name, email: `${own}@example.com`};
   const house = `house-${own}`;
   const property = {
     kind: 'property' as const,
@@ -77,7 +82,7 @@ export async function newPhone(
   const device = {'x-device-id': randomUUID()};
   const as = ({token}: {token: string}): Call =>
     apiOf(origin, {...device, authorization: `Bearer ${token}`});
-  const body = {...person, cpf, password: PASSWORD, phone: '68999990000'};
+  const body = {...person, cpf, password: PASSWORD, phone};
   const unbound = as(await apiOf(origin, device)(account.register, {body}));
   await unbound(account.sendDeviceCode, {});
   const code = lastCode(rig, person.email);
