@@ -4,6 +4,7 @@ import * as account from '@guiche/core/api/account';
 import {listRoutes} from '@guiche/core/api/lists';
 import {createLink} from '@guiche/core/api/municipalities';
 import {API_PREFIX} from '@guiche/core/api/prefix';
+import type {CitizenRecord} from '@guiche/core/api/records';
 import {getSlipPdf, issueSlip} from '@guiche/core/api/slips';
 import {createSocketTicket} from '@guiche/core/api/sync';
 import {SOCKET_PATH} from '@guiche/core/realtime/events';
@@ -84,7 +85,7 @@ export async function payADebt(
   await call(createLink, {body: {municipalityId: ACRE}});
   const events = await listen(around, call);
   const {items} = await call(listRoutes.debts, {query: {}});
-  const debtIds = items.map(({id}) => id);
+  const debtIds = (items as CitizenRecord<'debts'>[]).map(({id}) => id);
   const slip = await call(issueSlip, {body: {debtIds}});
   await call(getSlipPdf, {params: slip});
   const {amountCents} = slip;
