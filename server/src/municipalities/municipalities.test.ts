@@ -74,12 +74,10 @@ test('a rotated key ends the fault and the old key', async () => {
     return (await listMunicipalities(context))[1];
   };
   await updateCity(rig.platform.context, ACRE, {key});
-  await expect
-    .poll(acre)
-    .toMatchObject({
-      reachable: false,
-      lastFault: expect.stringContaining('unauthenticated'),
-    });
+  await expect.poll(acre).toMatchObject({
+    reachable: false,
+    lastFault: expect.stringContaining('unauthenticated'),
+  });
   await rotateMunicipalityKey(context, ACRE, key);
   await expect.poll(acre).toMatchObject({reachable: true, lastFault: null});
   await expect(announce(ACRE, rig.acre.key)).rejects.toMatchObject({
