@@ -1,15 +1,18 @@
 // Runs in the phone's WebView and in the browser, bundled by bundle-pdf.mjs.
-/* global document, IntersectionObserver */
+/* global devicePixelRatio, document, IntersectionObserver */
 import {getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import * as worker from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 // A page made from a string cannot start a worker, so it runs in this thread.
 globalThis.pdfjsWorker = worker;
 
-const PAGE_PIXELS = 1400;
+const ZOOM_ROOM = 2;
+const MOST_PIXELS = 1600;
 
 async function addSheet(box, page) {
-  const scale = PAGE_PIXELS / page.getViewport({scale: 1}).width;
+  const sharp = (box.clientWidth || MOST_PIXELS) * devicePixelRatio * ZOOM_ROOM;
+  const scale =
+    Math.min(sharp, MOST_PIXELS) / page.getViewport({scale: 1}).width;
   const viewport = page.getViewport({scale});
   const {items} = await page.getTextContent();
   const text = items.map(item => item.str).join(' ');

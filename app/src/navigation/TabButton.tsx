@@ -35,6 +35,9 @@ export function TabButton(props: Props): ReactElement {
         width === undefined ? styles.shared : {minWidth: width},
       ]}>
       {selected && <View style={styles.indicator} />}
+      <Text variant="tab" tone={tone} numberOfLines={1}>
+        {title}
+      </Text>
       <View>
         <Icon name={props.icon} tone={tone} />
         {badge > 0 && (
@@ -45,15 +48,14 @@ export function TabButton(props: Props): ReactElement {
           </View>
         )}
       </View>
-      <Text variant="tab" tone={tone} numberOfLines={1}>
-        {title}
-      </Text>
     </Touchable>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
   tab: {
+    // The title is read before the badge, as in the spoken label.
+    flexDirection: 'column-reverse',
     height: size.tabBar,
     alignItems: 'center',
     justifyContent: 'center',
