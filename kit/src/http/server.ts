@@ -114,7 +114,9 @@ export async function listen(
 ): Promise<string> {
   await app.listen({host, port}).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
-    throw new SetupError(`Port ${port} is in use. Set PORT to another.`);
+    throw new SetupError(
+      `Port ${port} is in use. Set another in PORT (or METRICS_PORT, for metrics).`,
+    );
   });
   const bound = (app.server.address() as AddressInfo).port;
   return `${certificate ? 'https' : 'http'}://localhost:${bound}`;
