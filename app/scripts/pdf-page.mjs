@@ -42,6 +42,11 @@ function paintInView({sheet, paint}) {
 
 /** Resolves once the first page is painted, with a function that frees it all. */
 globalThis.drawPdf = async (box, data) => {
+  // Its decoder is not bundled, and pdf.js would show such a scan as a blank
+  // page, which a citizen could then sign.
+  if (new TextDecoder('latin1').decode(data).includes('/JPXDecode')) {
+    throw new Error('JPEG 2000 images cannot be drawn');
+  }
   const task = getDocument({data, isEvalSupported: false, useWasm: false});
   const pdf = await task.promise;
   for (let number = 1; number <= pdf.numPages; number++) {

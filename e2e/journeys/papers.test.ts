@@ -74,6 +74,16 @@ test('acceptance check 7: a confirmed signature becomes signed, with its time', 
   expect(await button(page, 'Assinar').count()).toBe(0);
 });
 
+test('a document with a JPEG 2000 scan, which cannot be drawn, cannot be signed', async () => {
+  const page = await arrive(({files}) => {
+    const scan = '99 0 obj <</Subtype /Image /Filter /JPXDecode>> endobj\n';
+    files[0].bytes = Buffer.concat([pdf, Buffer.from(scan)]);
+  });
+  await openRequest(page);
+  await sees(page, /^Não foi possível mostrar este documento/);
+  expect(await button(page, 'Assinar').isDisabled()).toBe(true);
+});
+
 test('declining shows its reason', async () => {
   const page = await arrive();
   await page.setViewportSize(SMALL_PHONE);
