@@ -191,3 +191,22 @@ test('a process shows its latest movement first', async () => {
   ]);
   await look(page, 'process');
 });
+
+test('an unread message says when it counts as served', async () => {
+  const page = await arrive(({messages}) => {
+    messages[0].deemedServedOn = '2027-01-30';
+  });
+  await openTab(page, '1 não lida');
+  await button(page, /^Alvará fictício, .*30\/01\/2027/).waitFor();
+  expect(await page.getByText(`corpo de ${TITLE}`).count()).toBe(0);
+});
+
+test('offline, no certificate can be requested, and the screen says why', async () => {
+  const page = await arrive();
+  await page.goto(`/cidade/${ACRE}/certidoes`);
+  const request = button(page, 'Pedir certidão');
+  await expect.poll(() => request.isEnabled()).toBe(true);
+  await page.context().setOffline(true);
+  await sees(page, /^Conecte-se à internet/);
+  expect(await request.isDisabled()).toBe(true);
+});
