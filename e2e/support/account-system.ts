@@ -6,15 +6,10 @@ import {
   PASSWORD,
 } from '@guiche/server/sync/testing/phone';
 import {startRig, type Rig} from '@guiche/server/sync/testing/rig';
-import type {Browser, Page} from 'playwright-core';
+import type {Browser, BrowserContextOptions, Page} from 'playwright-core';
 import {afterAll, afterEach, beforeAll} from 'vitest';
-import {
-  enterBindingCode,
-  enterPassword,
-  homeOf,
-  press,
-} from './account-screens';
 import {launchBrowser, newPhone} from './browser';
+import {takeOverAccount} from './sign-in';
 
 export const DEBT_NAME = 'IPTU da casa amarela';
 
@@ -44,7 +39,8 @@ export function useAccountSystem() {
 
   return {
     rig: () => rig,
-    newPage: () => newPhone(browser, web.origin),
+    newPage: (options?: BrowserContextOptions) =>
+      newPhone(browser, web.origin, options),
     mailTo: (email: string) => rig.mailbox.list(email),
     lastCode: (email: string) => lastCode(rig, email),
     /** Linked to a city, with a debt, and bound to some other device. */
@@ -57,12 +53,7 @@ export function useAccountSystem() {
     /** Takes the account to a new phone, through the screens. */
     async signIn(citizen: Credentials): Promise<Page> {
       const page = await newPhone(browser, web.origin);
-      await page.goto('/');
-      await press(page, 'Entrar');
-      await enterPassword(page, citizen);
-      await enterBindingCode(page, () => lastCode(rig, citizen.email));
-      await press(page, 'Usar este aparelho');
-      await homeOf(page).waitFor();
+      await takeOverAccount(page, citizen, () => lastCode(rig, citizen.email));
       return page;
     },
   };

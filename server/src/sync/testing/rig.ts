@@ -18,7 +18,7 @@ export const CAMPINAS = '3509502';
 
 export type Rig = Awaited<ReturnType<typeof startRig>>;
 
-const trust = paymentTrust.parse({
+export const trust = paymentTrust.parse({
   payee: {name: 'Prefeitura Fictícia', cnpj: '11222333000181'},
   pixKeys: [RIO_BRANCO.pixKey],
   issuerCodes: [RIO_BRANCO.issuerCode],
@@ -79,7 +79,7 @@ export async function startRig() {
   await addCity(CAMPINAS, 'America/Sao_Paulo', platform.origin);
 
   return {
-    ...{platform, server, mailbox, relay, clock, acre, addNode},
+    ...{platform, server, mailbox, relay, clock, acre, addNode, addCity},
     write: (batch: RegisterBatch, city = ACRE): Promise<void> =>
       writeRegister(platform.context, city, batch),
     async count(tableAndCondition: string): Promise<number> {
