@@ -1,6 +1,5 @@
-import {getHealth, getLiveness} from '@guiche/core/api/service';
 import {CONNECTOR_PREFIX} from '@guiche/core/connector/routes';
-import {Refusal} from '@guiche/core/contract/problem';
+import {serveProbes} from '@guiche/kit/http/probes';
 import {sendNotFound} from '@guiche/kit/http/problems';
 import {createRouter} from '@guiche/kit/http/router';
 import {
@@ -8,7 +7,6 @@ import {
   listen,
   type ListenSettings,
 } from '@guiche/kit/http/server';
-import type {FastifyInstance} from 'fastify';
 import {installCharter} from './charter/install';
 import {authenticate} from './cities/authenticate';
 import type {City} from './cities/tables';
@@ -30,20 +28,6 @@ export interface RunningPlatform {
   origin: string;
   context: PlatformContext;
   close(): Promise<void>;
-}
-
-function installProbes(
-  {database}: PlatformContext,
-  app: FastifyInstance,
-): void {
-  const serve = createRouter(app, '', {public: async () => undefined});
-  serve(getLiveness, async () => ({status: 'ok' as const}));
-  serve(getHealth, async () => {
-    await database.query('select 1').catch(() => {
-      throw new Refusal('not_ready');
-    });
-    return {status: 'ok' as const};
-  });
 }
 
 export async function startPlatform(
@@ -75,7 +59,7 @@ export async function startPlatform(
 
   try {
     app.setNotFoundHandler(sendNotFound);
-    installProbes(context, app);
+    serveProbes(app, {prefix: '', database: context.database});
     installConnector(context, {app, serve});
     installCharter(context, {app, serve});
     installWebhook(context, app);

@@ -1,9 +1,8 @@
 import fastifyCompress from '@fastify/compress';
 import {citizenOpenApi} from '@guiche/core/api/openapi';
 import {API_PREFIX} from '@guiche/core/api/prefix';
-import {getHealth, getLiveness} from '@guiche/core/api/service';
 import {getServerInfo} from '@guiche/core/api/sync';
-import {Refusal} from '@guiche/core/contract/problem';
+import {serveProbes} from '@guiche/kit/http/probes';
 import type {Http, ServerContext} from '../context';
 import {serveAppFiles} from './app-files';
 import {sendSecurityHeaders} from './headers';
@@ -15,6 +14,7 @@ export async function installWeb(
   {app, serve}: Http,
 ): Promise<void> {
   const {settings, database} = context;
+  const {isPrepared} = settings;
   sendSecurityHeaders(app, settings.sentryDsn);
   if (settings.metrics) await serveMetrics(context, app, settings.metrics);
   await serveAppFiles(app, settings.webFolder);
@@ -26,13 +26,7 @@ export async function installWeb(
     globalDecompression: false,
   });
 
-  serve(getLiveness, async () => ({status: 'ok' as const}));
-  serve(getHealth, async () => {
-    const answered = await database.query('select 1').catch(() => null);
-    const prepared = settings.isPrepared?.() ?? true;
-    if (!answered || !prepared) throw new Refusal('not_ready');
-    return {status: 'ok' as const};
-  });
+  serveProbes(app, {prefix: API_PREFIX, database, isPrepared});
   serve(getServerInfo, async () => settings.info);
   let openApi: object | undefined;
   app.get(`${API_PREFIX}/openapi.json`, () => (openApi ??= citizenOpenApi()));
