@@ -13,11 +13,15 @@ export interface Received extends Pick<IncomingMessage, 'url' | 'headers'> {
   body: string;
 }
 
+export function lendNodeFetch(): void {
+  Object.assign(globalThis, runInThisContext('({fetch, AbortController})'));
+}
+
 /** A real HTTP server for one test, and Node's fetch in place of the phone's. */
 export async function listenOnLoopback(
   respond: (response: ServerResponse, count: number) => void,
 ): Promise<{origin: string; received: Received[]}> {
-  Object.assign(globalThis, runInThisContext('({fetch, AbortController})'));
+  lendNodeFetch();
   const received: Received[] = [];
   const server = createServer(async (request, response) => {
     const {url, headers} = request;
