@@ -18,7 +18,7 @@ import {type Refreshable, useRefreshControl} from './refresh-control';
 export interface Props<Item> extends Refreshable {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement | null;
-  keyOf?: (item: Item) => string;
+  keyOf?: (item: Item, at: number) => string;
   loading?: boolean;
   error?: string | null;
   onRetry?: () => void;
@@ -37,7 +37,10 @@ export function List<Item>(props: Props<Item>): ReactElement {
   const {t} = useTranslation();
   const retry = onRetry && {label: t('retry'), onPress: onRetry};
   const list = useRef<FlatList<Item>>(null);
+  const scrolled = useRef(false);
   useEffect(() => {
+    // Scrolling forces a layout, even to where the list already is.
+    if (!scrolled.current) return;
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [props.topWhen]);
   const render = useCallback(
@@ -67,12 +70,15 @@ export function List<Item>(props: Props<Item>): ReactElement {
       ListEmptyComponent={placeholder()}
       ListFooterComponent={props.footer ? <>{props.footer}</> : null}
       refreshControl={useRefreshControl(props)}
+      onScroll={event => {
+        scrolled.current = event.nativeEvent.contentOffset.y > 0;
+      }}
       onEndReached={props.onEndReached}
       // Small batches keep each task short on a slow phone.
       initialNumToRender={8}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

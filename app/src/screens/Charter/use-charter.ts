@@ -1,6 +1,6 @@
 import type {CityCharter} from '@guiche/core/api/charter';
 import type {CharterWords} from '@guiche/core/charter/wording';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOnForeground} from '@/hooks/foreground';
 import {useAppDispatch, useAppSelector} from '@/hooks/store';
@@ -42,5 +42,6 @@ export function useCharter(municipalityId: string): OpenedCharter {
 
 export function useCharterWords(): CharterWords {
   const {t} = useTranslation('charter');
-  return t('words', {returnObjects: true});
+  // Each call copies the whole tree, so a list reads it once for its rows.
+  return useMemo(() => t('words', {returnObjects: true}), [t]);
 }

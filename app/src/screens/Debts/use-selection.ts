@@ -3,6 +3,7 @@ import {
   currentSelection,
   extendSelection,
   type SelectionObstacle,
+  selectionObstacleOf,
 } from '@guiche/core/debts/selection';
 import {MAX_DEBTS_PER_SLIP} from '@guiche/core/records/taxes';
 import {createContext, useMemo, useState} from 'react';
@@ -16,6 +17,7 @@ import {selectRecordsById} from '@/store/records/selectors';
 export interface Selection {
   debts: Debt[];
   has(debt: Debt): boolean;
+  admits(debt: Debt): boolean;
   /** Says why when one of them cannot join. */
   add(debts: Debt[]): void;
   remove(debts: Debt[]): void;
@@ -44,6 +46,7 @@ export function useSelection(): Selection {
     return {
       debts,
       has: debt => ids.has(debt.id),
+      admits: debt => selectionObstacleOf(debt, debts, calendar) === null,
       add(candidates) {
         const {selected, obstacle} = extendSelection(
           debts,

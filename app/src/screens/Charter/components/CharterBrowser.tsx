@@ -1,4 +1,4 @@
-import {type ReactElement, useDeferredValue, useState} from 'react';
+import {type ReactElement, startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SearchField} from '@/components/molecules/SearchField';
@@ -11,17 +11,16 @@ export function CharterBrowser({
   municipalityId: string;
 }): ReactElement {
   const {t} = useTranslation('charter');
-  const [text, setText] = useState('');
-  // The letter shows at once; the results follow, and give way to the next.
-  const query = useDeferredValue(text);
+  const [query, setQuery] = useState('');
   return (
     <>
       <View style={styles.search}>
         <SearchField
           label={t('search')}
           placeholder={t('searchHint')}
-          value={text}
-          onChangeText={setText}
+          value={query}
+          // The letter shows at once; results follow, and yield to the next.
+          onChangeText={text => startTransition(() => setQuery(text))}
         />
       </View>
       <ServiceList municipalityId={municipalityId} query={query} />

@@ -1,7 +1,14 @@
 import type {CharterService} from '@guiche/core/charter/schema';
 import {contactChannels} from '@guiche/core/charter/services';
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement, useCallback, useMemo, useState} from 'react';
+import {
+  Fragment,
+  memo,
+  type ReactElement,
+  useCallback,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
@@ -9,7 +16,7 @@ import {Banner} from '@/components/molecules/Banner';
 import {List} from '@/components/molecules/List';
 import {Section} from '@/components/molecules/Section';
 import {problemText} from '@/i18n/messages';
-import {useCharter} from '../use-charter';
+import {useCharter, useCharterWords} from '../use-charter';
 import {useFindings} from '../use-findings';
 import {usePause} from '../use-pause';
 import {ALL_SERVICES, useShelf} from '../use-shelf';
@@ -19,6 +26,8 @@ import {ShelfChips} from './ShelfChips';
 
 /** What fits above a keyboard. The rest is drawn when typing pauses. */
 const ROWS_WHILE_TYPING = 5;
+
+const placeOf = (_: unknown, at: number): string => String(at);
 
 interface Props {
   municipalityId: string;
@@ -35,6 +44,7 @@ export const ServiceList = memo(function ServiceList({
   const [shelf, setShelf] = useState(ALL_SERVICES);
   const shelved = useShelf(municipalityId, charter, shelf);
   const {findings, indexing} = useFindings(charter, query);
+  const words = useCharterWords();
   const paused = usePause(query);
   const contacts = useMemo(
     () => (charter ? contactChannels(charter.city.contacts) : []),
@@ -51,9 +61,9 @@ export const ServiceList = memo(function ServiceList({
   const emptiness = findings ? 'noMatch' : (`empty.${shelf.kind}` as const);
   const row = (service: CharterService): ReactElement => (
     <ServiceRow
-      key={service.id}
       service={service}
       pieces={findings?.highlight(service.title)}
+      words={words}
       onOpen={open}
     />
   );
@@ -84,7 +94,9 @@ export const ServiceList = memo(function ServiceList({
       <Stack gap="lg">
         {!!findings?.suggestions.length && (
           <Section title={t('suggestions')}>
-            {findings.suggestions.map(row)}
+            {findings.suggestions.map(service => (
+              <Fragment key={service.id}>{row(service)}</Fragment>
+            ))}
           </Section>
         )}
         {contacts.length > 0 && (
@@ -98,6 +110,8 @@ export const ServiceList = memo(function ServiceList({
     <List
       items={paused ? services : services.slice(0, ROWS_WHILE_TYPING)}
       renderItem={row}
+      // Results change at each key, and rewriting a row beats replacing it.
+      keyOf={findings && placeOf}
       topWhen={findings ? query : shelf}
       loading={!charter || unfinished}
       error={!charter && error ? problemText(error) : null}

@@ -1,6 +1,6 @@
 import type {CharterService} from '@guiche/core/charter/schema';
 import type {Piece} from '@guiche/core/charter/search/highlight';
-import {deadlineText} from '@guiche/core/charter/wording';
+import {type CharterWords, deadlineText} from '@guiche/core/charter/wording';
 import {memo, type ReactElement} from 'react';
 import {Text as NativeText} from 'react-native';
 import {Card} from '@/components/atoms/Card';
@@ -12,18 +12,19 @@ import {dotted, spoken} from '@/i18n/format';
 import {makeStyles} from '@/theme/theme';
 import {space} from '@/theme/tokens';
 import {fontFamily} from '@/theme/typography';
-import {useCharterWords} from '../use-charter';
 
 interface Props {
   service: CharterService;
   /** The title, cut where it matches the search. */
   pieces?: Piece[];
+  words: CharterWords;
   onOpen: (serviceId: string) => void;
 }
 
 function looksTheSame(a: Props, b: Props): boolean {
   return (
     a.service === b.service &&
+    a.words === b.words &&
     a.onOpen === b.onOpen &&
     JSON.stringify(a.pieces) === JSON.stringify(b.pieces)
   );
@@ -32,10 +33,10 @@ function looksTheSame(a: Props, b: Props): boolean {
 export const ServiceRow = memo(function ServiceRow({
   service,
   pieces,
+  words,
   onOpen,
 }: Props): ReactElement {
   const styles = useStyles();
-  const words = useCharterWords();
   const {id, title, category, department, deadline, free} = service;
   const facts = [
     category ?? department,

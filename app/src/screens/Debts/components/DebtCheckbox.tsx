@@ -1,18 +1,16 @@
 import type {Debt} from '@guiche/core/api/records';
-import {selectionObstacleOf} from '@guiche/core/debts/selection';
 import {
   memo,
   type ReactElement,
   type RefObject,
   use,
+  useDeferredValue,
   useLayoutEffect,
   useRef,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '@/components/atoms/Icon';
 import {Touchable} from '@/components/atoms/Touchable';
-import {useAppSelector} from '@/hooks/store';
-import {selectTodayByCity} from '@/store/clock/selectors';
 import {makeStyles} from '@/theme/theme';
 import {size} from '@/theme/tokens';
 import {SelectionContext} from '../use-selection';
@@ -51,15 +49,15 @@ const Box = memo(function Box(props: {
 /** A box that cannot be ticked still answers a press, with the reason. */
 export function DebtCheckbox({debt, label}: Props): ReactElement | null {
   const selection = use(SelectionContext);
-  const calendar = useAppSelector(selectTodayByCity);
   const checked = selection?.has(debt) ?? false;
+  // A first tick bars every other city's box; those can follow it.
+  const blocked = useDeferredValue(!selection?.admits(debt));
   // Passed by reference, so that a tick redraws only the boxes that change.
   const toggle = useRef(() => {});
   useLayoutEffect(() => {
     toggle.current = () => selection?.[checked ? 'remove' : 'add']([debt]);
   });
   if (!selection) return null;
-  const blocked = selectionObstacleOf(debt, selection.debts, calendar) !== null;
   return (
     <Box label={label} checked={checked} blocked={blocked} toggle={toggle} />
   );

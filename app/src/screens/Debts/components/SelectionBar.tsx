@@ -1,6 +1,6 @@
 import {type DebtFilter, filterDebts} from '@guiche/core/debts/filter';
 import {sumCents} from '@guiche/core/money/cents';
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Amount} from '@/components/atoms/Amount';
@@ -29,7 +29,8 @@ export function SelectionBar({selection, filter}: Props): ReactElement {
   const ledger = useAppSelector(selectLedger);
   const city = useCityLabel(debts[0]?.municipalityId ?? '');
   const hidden = debts.length - filterDebts(debts, filter, ledger).length;
-  const any = debts.length > 0;
+  // The bar comes just after the first tick, but its sum is never behind.
+  const any = useDeferredValue(debts.length > 0) && debts.length > 0;
 
   return (
     <>
