@@ -29,6 +29,25 @@ test('nodes that start together migrate once', async () => {
   await Promise.all(nodes.map(node => node.close()));
 });
 
+test('connections that die as a transaction begins go back to the pool', async () => {
+  const {db, pool, query, close} = await openDatabase(
+    await testDatabase(),
+    folder,
+    log,
+  );
+  const write = () =>
+    db.transaction(tx => tx.execute("insert into notes values ('x')"));
+  const cut = client => client.connection.stream.destroy();
+  pool.on('acquire', cut);
+  for (let lost = 0; lost < pool.options.max; lost += 1) {
+    await expect(write()).rejects.toThrow('begin');
+  }
+  pool.off('acquire', cut);
+  await write();
+  expect(await query('select from notes')).toHaveLength(1);
+  await close();
+});
+
 test('a PGlite folder opens once at a time and keeps its rows', async () => {
   const target = {engine: 'pglite', folder: join(folder, 'data')};
   const first = await openDatabase(target, folder, log);

@@ -69,6 +69,24 @@ async function migrateAlone(
   }
 }
 
+function drizzleOver(client: pg.Pool | pg.PoolClient): Db {
+  return drizzle({client, casing: 'snake_case'}) as unknown as Db;
+}
+
+/**
+ * Drizzle's own never gives back a connection that dies at BEGIN, so each
+ * restart of the database would shrink the pool for good.
+ */
+function transactionsOn(pool: pg.Pool): Db['transaction'] {
+  const known = new WeakMap<pg.PoolClient, Db>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = known.get(client) ?? drizzleOver(client);
+    known.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
+}
+
 export async function openPostgres(
   target: PostgresTarget,
   migrationsFolder: string,
@@ -82,7 +100,7 @@ export async function openPostgres(
   );
   await migrateAlone(pool, migrationsFolder);
   return {
-    db: drizzle({client: pool, casing: 'snake_case'}) as unknown as Db,
+    db: Object.assign(drizzleOver(pool), {transaction: transactionsOn(pool)}),
     pool,
     async query<Row>(text: string, values?: unknown[], name?: string) {
       const results = [await pool.query({text, values, name})].flat();
