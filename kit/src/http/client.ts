@@ -68,7 +68,12 @@ function refusalOf(answer: Answer): Refusal {
 
 function outputOf({response}: Route, answer: Answer): unknown {
   if (answer.status >= 300) throw refusalOf(answer);
-  if (!response) return undefined;
+  if (!response) {
+    // A proxy's page also comes with 200, and must not pass for "done".
+    if (answer.status === 204) return undefined;
+    const detail = `HTTP ${answer.status} instead of 204`;
+    throw new Refusal('platform_invalid', {detail});
+  }
   if (response === 'file') {
     return {name: 'file', contentType: answer.contentType, bytes: answer.bytes};
   }

@@ -15,6 +15,8 @@ import {io, type Socket} from 'socket.io-client';
 import {onTestFinished} from 'vitest';
 import {ACRE, type Rig} from './rig';
 
+export type Venue = Pick<Rig, 'write' | 'mailbox'> & {server: {origin: string}};
+
 export const PASSWORD = 'uma senha comprida';
 
 export function apiOf(origin: string, headers?: Record<string, string>): Call {
@@ -27,7 +29,7 @@ export function apiOf(origin: string, headers?: Record<string, string>): Call {
   });
 }
 
-export function lastCode({mailbox}: Rig, to: string): string {
+export function lastCode({mailbox}: Pick<Rig, 'mailbox'>, to: string): string {
   return /\b\d{6}\b/.exec(mailbox.list(to)[0]?.text ?? '')?.[0] ?? '';
 }
 
@@ -53,7 +55,7 @@ export function openSocket(
 
 /** A fictitious taxpayer with a house in each given city, and a bound phone. */
 export async function newPhone(
-  rig: Rig,
+  rig: Venue,
   {
     cities = [ACRE],
     platform = 'android' as 'android' | 'web',

@@ -10,7 +10,9 @@ interface Answer {
 }
 
 /** Gives the answer to send, or null to drop the connection. */
-type Mischief = (forward: () => Promise<Answer>) => Promise<Answer | null>;
+export type Mischief = (
+  forward: () => Promise<Answer>,
+) => Promise<Answer | null>;
 
 export interface Held {
   /** Resolves once the real platform has answered. */
@@ -27,6 +29,8 @@ export interface Relay {
   loseAnswers(pattern: RegExp): void;
   /** Keeps back the answers of the next calls. */
   hold(pattern: RegExp, calls?: number): Held;
+  /** Returns the way to end it early. */
+  misbehave(pattern: RegExp, mischief: Mischief, calls?: number): () => void;
   behave(): void;
   close(): Promise<void>;
 }
@@ -34,12 +38,13 @@ export interface Relay {
 async function forwardTo(
   origin: string,
   request: IncomingMessage,
+  sent: string,
 ): Promise<Answer> {
   const {authorization = '', 'content-type': type} = request.headers;
   const response = await fetch(origin + request.url, {
     method: request.method,
     headers: {authorization, ...(type && {'content-type': type})},
-    body: (await text(request)) || undefined,
+    body: sent || undefined,
   });
   return {
     status: response.status,
@@ -48,18 +53,36 @@ async function forwardTo(
   };
 }
 
+export function whileListed<Result>(
+  list: string[],
+  entry: string,
+  work: Promise<Result>,
+): Promise<Result> {
+  list.push(entry);
+  return work.finally(() => list.splice(list.indexOf(entry), 1));
+}
+
 /** A platform that misbehaves on request, in front of the real one. */
-export async function startRelay(platformOrigin: string): Promise<Relay> {
+export async function startRelay(
+  platformOrigin: string,
+  /** Kept as the calls that the platform has yet to answer. */
+  inFlight: string[] = [],
+): Promise<Relay> {
   let rules: {pattern: RegExp; calls: number; mischief: Mischief}[] = [];
   const gate = new EventTarget();
-  const add = (pattern: RegExp, mischief: Mischief, calls = Infinity): void =>
-    void rules.unshift({pattern, mischief, calls});
+  const add: Relay['misbehave'] = (pattern, mischief, calls = Infinity) => {
+    const rule = {pattern, mischief, calls};
+    rules.unshift(rule);
+    return () => void (rule.calls = 0);
+  };
 
   const server = createServer(async (request, response) => {
     const line = `${request.method} ${request.url}`;
     const rule = rules.find(one => one.calls > 0 && one.pattern.test(line));
     if (rule) rule.calls -= 1;
-    const forward = (): Promise<Answer> => forwardTo(platformOrigin, request);
+    const sent = await text(request).catch(() => '');
+    const forward = (): Promise<Answer> =>
+      whileListed(inFlight, line, forwardTo(platformOrigin, request, sent));
     const answer = await (rule?.mischief(forward) ?? forward()).catch(
       () => null,
     );
@@ -77,6 +100,7 @@ export async function startRelay(platformOrigin: string): Promise<Relay> {
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     behave,
+    misbehave: add,
     answer: (pattern, status, body) =>
       add(pattern, async () => ({status, body: JSON.stringify(body)})),
     tamper: (pattern, change) =>
