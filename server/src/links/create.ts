@@ -1,9 +1,7 @@
-import {setTimeout as delay} from 'node:timers/promises';
 import type {Link} from '@guiche/core/api/municipalities';
-import {Refusal} from '@guiche/core/contract/problem';
-import {COLLECTIONS, type Collection} from '@guiche/core/records/collections';
+import {isRefusal, Refusal} from '@guiche/core/contract/problem';
+import {COLLECTIONS} from '@guiche/core/records/collections';
 import {millisecondsInHour} from 'date-fns/constants';
-import {eq} from 'drizzle-orm';
 import {accountOf, lockAccount} from '../accounts/accounts';
 import type {ServerContext} from '../context';
 import type {Asker} from '../limits/asker';
@@ -11,18 +9,14 @@ import {countingFailures, type Quota} from '../limits/limiter';
 import {FAILURES_PER_NETWORK} from '../limits/policy';
 import {collections} from '../records/tables';
 import {pullCity} from '../sync/city';
-import {pullRecords} from '../sync/pull';
-import {runPulls} from '../sync/puller';
 import {leaseEnd} from '../sync/retry';
-import {pulls, type Pull} from '../sync/tables';
+import {pulls} from '../sync/tables';
 import type {Workers} from '../sync/workers';
-import {linkOf, linksOf} from './describe';
-import {heldLink} from './held';
+import {linkOf} from './describe';
+import {existingLink, firstPull, type NewLink} from './first-pull';
 import {attemptOf, provePerson, type Claim} from './proof';
 import {linkAttempts, links} from './tables';
 
-const ESSENTIAL: Collection[] = ['relationships', 'debts'];
-const PATIENCE_MS = 2000;
 const REFUSED_LINKS = {name: 'links', max: 60, windowMs: millisecondsInHour};
 
 export interface LinkRequest {
@@ -37,7 +31,7 @@ function insertLink(
   {db, clock}: ServerContext,
   {account, city}: Claim,
   personId: string,
-): Promise<{linkId: string; queued: Pull[]} | undefined> {
+): Promise<NewLink | undefined> {
   const now = clock();
   const municipalityId = city.id;
   return db.transaction(async tx => {
@@ -58,36 +52,8 @@ function insertLink(
       .insert(pulls)
       .values(COLLECTIONS.map(topic => ({...pull, topic})))
       .returning();
-    return {linkId, queued};
+    return {linkId, userId: account.id, queued};
   });
-}
-
-async function firstPull(
-  context: ServerContext,
-  workers: Workers,
-  queued: Pull[],
-): Promise<void> {
-  const isEssential = ({topic}: Pull): boolean =>
-    ESSENTIAL.some(collection => collection === topic);
-  const run = (pull: Pull): Promise<void> => runPulls(context, [pull]);
-  await Promise.all(queued.filter(isEssential).map(run));
-  const rest = Promise.allSettled(queued.filter(p => !isEssential(p)).map(run));
-  workers.adopt(rest);
-  await Promise.race([rest, delay(PATIENCE_MS, undefined, {ref: false})]);
-}
-
-/** A repeated request may find a link whose first pull has not ended. */
-async function existingLink(
-  context: ServerContext,
-  {userId, municipalityId}: LinkRequest,
-): Promise<Link | undefined> {
-  const all = await linksOf(context, userId);
-  const link = all.find(one => one.municipalityId === municipalityId);
-  const missing = ESSENTIAL.filter(one => link?.versions[one] === 0);
-  if (!link || missing.length === 0) return link;
-  const held = await heldLink(context, link.id);
-  await Promise.all(missing.map(one => pullRecords(context, held, one, null)));
-  return linkOf(context, userId, link.id);
 }
 
 async function proveClaim(
@@ -114,20 +80,21 @@ export async function linkMunicipality(
   workers: Workers,
   request: LinkRequest,
 ): Promise<Link> {
-  const {db, realtime} = context;
   const existing = await existingLink(context, request);
   if (existing) return existing;
-  const {claim, personId} = await proveClaim(context, request);
-  const created = await insertLink(context, claim, personId);
-  if (!created) return linkMunicipality(context, workers, request);
-  const {linkId, queued} = created;
   try {
-    await firstPull(context, workers, queued);
+    const {claim, personId} = await proveClaim(context, request);
+    const created = await insertLink(context, claim, personId);
+    if (!created) return await linkMunicipality(context, workers, request);
+    await firstPull(context, workers, created);
+    await context.db.delete(linkAttempts).where(attemptOf(claim));
+    return await linkOf(context, request.userId, created.linkId);
   } catch (error) {
-    await db.delete(links).where(eq(links.id, linkId));
-    realtime.emit(request.userId, 'changed', {linkId});
+    // A repeat of this request may have spent the code meanwhile.
+    const made =
+      isRefusal(error, 'invalid_code') &&
+      (await existingLink(context, request));
+    if (made) return made;
     throw error;
   }
-  await db.delete(linkAttempts).where(attemptOf(claim));
-  return linkOf(context, request.userId, linkId);
 }
