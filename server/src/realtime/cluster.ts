@@ -22,16 +22,22 @@ export function joinCluster(
 ): Cluster {
   let release: (() => void) | undefined;
   let connecting: Promise<unknown> = Promise.resolve();
+  let lentOut = false;
   let closed = false;
 
   async function listener(): Promise<unknown> {
-    const client = await pool.connect();
+    lentOut = true;
+    const client = await pool.connect().catch((error: unknown) => {
+      lentOut = false;
+      throw error;
+    });
     const giveBack = client.release;
     let held = true;
     if (release) onReconnect();
     release = client.release = () => {
-      if (held) giveBack(true);
-      held = false;
+      if (!held) return;
+      held = lentOut = false;
+      giveBack(true);
     };
     client.once('error', release);
     return client;
@@ -39,7 +45,9 @@ export function joinCluster(
 
   const lent = {
     query: pool.query.bind(pool),
-    connect: () => (closed ? new Promise(() => {}) : (connecting = listener())),
+    // A connection lost during LISTEN makes the adapter ask for two.
+    connect: () =>
+      closed || lentOut ? new Promise(() => {}) : (connecting = listener()),
   };
   return {
     adapter: createAdapter(lent as unknown as Pool, {
