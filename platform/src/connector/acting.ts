@@ -2,7 +2,7 @@ import {Refusal} from '@guiche/core/contract/problem';
 import type {CityService} from '@guiche/core/records/city';
 import {servicesOf} from '../cities/profile';
 import type {City} from '../cities/tables';
-import {writeCity, type CityWrite} from '../cities/write';
+import {writeBesideRegister, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
 import {viewerOf} from '../people/viewer';
 import type {Reading} from './reading';
@@ -16,7 +16,7 @@ export function actFor<Result>(
   personId: string,
   work: (acting: Acting) => Promise<Result>,
 ): Promise<Result> {
-  return writeCity(context, ibgeCode, async write => {
+  return writeBesideRegister(context, ibgeCode, async write => {
     const viewer = await viewerOf(write.tx, ibgeCode, personId);
     return work({...write, db: write.tx, viewer});
   });

@@ -1,10 +1,10 @@
-import {dayIn, type Day} from '@guiche/core/dates/day';
+import type {Day} from '@guiche/core/dates/day';
 import {SetupError} from '@guiche/kit/config/setup-error';
 import {sql} from 'drizzle-orm';
-import {getCity} from '../cities/store';
-import {writeCity} from '../cities/write';
+import {lockRegister, writeCity, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
 import {applyStaged, type Applied} from './apply/apply';
+import {hasLaterFullImport} from './apply/history';
 import {isUnusual} from './apply/withdraw';
 import type {Reading} from './intake';
 import {ImportRefused, Problems} from './problems';
@@ -12,7 +12,8 @@ import {readFiles} from './read-file';
 import {readMapping} from './sheets/mapping';
 import {REGISTER_KINDS, staged} from './staging/layout';
 import {dropRepeats} from './staging/repeats';
-import {openSession, type Session} from './staging/session';
+import {inSession, type Session} from './staging/session';
+import {Shortcut} from './staging/shortcut';
 import {Stage} from './staging/stage';
 import type {DateOrder} from './values/calendar';
 
@@ -36,8 +37,10 @@ export interface ImportReport extends Applied {
   notes: string[];
 }
 
+type Start = Omit<CityWrite, 'tx'>;
+
 class DryRun extends Error {
-  constructor(readonly applied: Applied) {
+  constructor(readonly report: ImportReport) {
     super('Rolls the transaction back');
   }
 }
@@ -55,79 +58,66 @@ function unconfirmed({kinds}: Applied, confirmed = 0): string[] {
   ];
 }
 
-async function prepare(
-  {db}: Session,
-  stage: Stage,
-  problems: Problems,
-): Promise<void> {
-  await stage.finish().catch(error => problems.absorb(error));
-  problems.refuseIfAny();
-  for (const kind of REGISTER_KINDS.filter(kind => stage.has(kind))) {
-    await db.execute(sql`analyze ${staged(kind)}`);
-    await dropRepeats(db, kind, stage, problems);
-  }
-  problems.refuseIfAny();
-}
-
-async function importOn(
+async function stageFiles(
   session: Session,
-  context: PlatformContext,
-  request: ImportRequest,
-): Promise<ImportReport> {
-  const {ibgeCode, asOf, full, dateOrder, mappingFile} = request;
-  const {onProgress = (): void => {}} = request;
-  const {timeZone} = (await getCity(session.db, ibgeCode)).settings;
-  const now = context.clock();
-  // Every later import would count as older, and be ignored.
-  if (asOf > dayIn(timeZone, now)) {
-    throw new SetupError(`--date ${asOf} is in the future for this city.`);
-  }
-  const stage = new Stage(session, {timeZone, now});
+  {city, now, version}: Start,
+  request: Required<Pick<ImportRequest, 'onProgress'>> & ImportRequest,
+): Promise<Reading & {intake: Stage}> {
+  const {ibgeCode, asOf, files, dateOrder, mappingFile, onProgress} = request;
+  const {db} = session;
+  const {timeZone} = city.settings;
+  const shortcut = new Shortcut(session, {ibgeCode, asOf, version});
+  // The new debts of such a file are saved as withdrawn, which staging does.
+  if (await hasLaterFullImport(db, request, 'debts')) shortcut.open = false;
+  const intake = new Stage(session, shortcut, {timeZone, now});
   const problems = new Problems();
-  const notes: string[] = [];
   const mapping = mappingFile ? await readMapping(mappingFile) : new Map();
-  const reading: Reading = {
-    intake: stage,
-    problems,
-    notes,
-    mapping,
-    timeZone,
-    dateOrder,
-  };
-  await readFiles(
-    request.files,
-    request.encoding ?? 'utf-8',
-    reading,
-    onProgress,
-  );
-  onProgress('checking');
-  await prepare(session, stage, problems);
-
-  const onSession = {...context, db: session.db};
-  const applied = await writeCity(onSession, ibgeCode, async write => {
-    const applying = {write, stage, problems, notes, asOf, full};
-    const result = await applyStaged(applying, onProgress);
-    const warnings = unconfirmed(result, request.confirmWithdrawal);
-    notes.push(...warnings);
-    if (request.dryRun) throw new DryRun(result);
-    if (warnings.length > 0) throw new ImportRefused(warnings);
-    return result;
-  }).catch((error: unknown) => {
-    if (error instanceof DryRun) return error.applied;
-    throw error;
-  });
-  return {...applied, notes};
+  const reading = {intake, problems, notes: [], mapping, timeZone, dateOrder};
+  try {
+    await readFiles(files, request.encoding ?? 'utf-8', reading, onProgress);
+    onProgress('checking');
+    await intake.finish().catch(error => problems.absorb(error));
+  } finally {
+    // The rollback must be the connection's last word.
+    await intake.copied().catch(() => {});
+  }
+  problems.refuseIfAny();
+  for (const kind of REGISTER_KINDS.filter(kind => intake.has(kind))) {
+    await db.execute(sql`analyze ${staged(kind)}`);
+    await dropRepeats(db, kind, intake, problems);
+  }
+  problems.refuseIfAny();
+  return reading;
 }
 
 /** Imports all of the files or, on any problem, nothing. */
 export async function importFiles(
   context: PlatformContext,
-  request: ImportRequest,
+  {onProgress = (): void => {}, ...request}: ImportRequest,
 ): Promise<ImportReport> {
-  const session = await openSession(context);
-  try {
-    return await importOn(session, context, request);
-  } finally {
-    await session.close();
+  const {ibgeCode, asOf, full} = request;
+  onProgress('waiting for its turn');
+  // An empty write, whose version is then this import's alone.
+  const start: Start = await writeCity(context, ibgeCode, async write => write);
+  // Every later import would count as older, and be ignored.
+  if (asOf > start.today) {
+    throw new SetupError(`--date ${asOf} is in the future for this city.`);
   }
+  const report = await inSession(context, ibgeCode, async session => {
+    const reading = await stageFiles(session, start, {...request, onProgress});
+    const {intake: stage, problems, notes} = reading;
+    const write = await lockRegister(session.db, ibgeCode, context.clock());
+    const applying = {write, stage, problems, notes, asOf, full};
+    const applied = await applyStaged(applying, onProgress);
+    const warnings = unconfirmed(applied, request.confirmWithdrawal);
+    notes.push(...warnings);
+    if (request.dryRun) throw new DryRun({...applied, notes});
+    if (warnings.length > 0) throw new ImportRefused(warnings);
+    return {...applied, notes};
+  }).catch((error: unknown) => {
+    if (error instanceof DryRun) return error.report;
+    throw error;
+  });
+  context.onChange?.();
+  return report;
 }

@@ -57,12 +57,12 @@ const debt = z
         message: 'is not principal + interest + fine - discount',
       });
     }
-    return {
-      ...given,
+    // In place: this object is ours, and copying a million of them is slow.
+    return Object.assign(given, {
       principalCents: rest,
       year: given.year ?? Number(given.dueDate.slice(0, 4)),
       amountValidUntil: given.amountValidUntil ?? given.dueDate,
-    };
+    });
   });
 
 const file = z

@@ -36,12 +36,12 @@ export async function mergeRecords<K extends RegisterKind>(
 ): Promise<{changed: number}> {
   if (records.length === 0) return {changed: 0};
   const {table, keys} = KINDS[kind];
-  const rows = new Map(
+  const byKey = new Map(
     records.map(rowOf).map(row => [keys.map(key => row[key]).join('\0'), row]),
   );
-  const json = JSON.stringify([...rows.values()]);
-  const source = sql`jsonb_populate_recordset(null::${table}, ${json}::text::jsonb)`;
-  const merged = await mergeFrom(write, kind, source, asOf);
+  const json = JSON.stringify([...byKey.values()]);
+  const rows = sql`jsonb_populate_recordset(null::${table}, ${json}::text::jsonb)`;
+  const merged = await mergeFrom(write, {kind, rows, asOf});
   if (kind === 'relationships') {
     const owned = (records as RegisterRecord<'relationships'>[]).flatMap(
       ({id: relationshipId, owners}) =>

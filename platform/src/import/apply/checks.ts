@@ -5,7 +5,7 @@ import type {RegisterKind} from '../../register/records';
 import {MAX_PROBLEMS, quote} from '../problems';
 import {staged} from '../staging/layout';
 import type {StagedPlace} from '../staging/stage';
-import {withoutNestedLoops, type Applying} from './step';
+import {storedBefore, withoutNestedLoops, type Applying} from './step';
 
 // What a row must agree with in the register, earlier kinds of this import
 // included.
@@ -98,7 +98,7 @@ async function checkLeadingZeros(
 ): Promise<void> {
   const {tx, city} = applying.write;
   const stored = sql`${KINDS[kind].table} stored
-    where stored.ibge_code = ${city.ibgeCode}`;
+    where stored.ibge_code = ${city.ibgeCode} and ${storedBefore(applying)}`;
   const newNumbers = sql`
     select origin, file_row, id as value from ${staged(kind)} given
     where id ~ '^[0-9]+$'

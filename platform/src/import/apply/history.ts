@@ -1,4 +1,6 @@
-import {sql} from 'drizzle-orm';
+import type {Day} from '@guiche/core/dates/day';
+import type {Db} from '@guiche/kit/database/types';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import {imports} from '../tables';
 import type {Applying} from './step';
 
@@ -7,6 +9,21 @@ export interface Precedence {
   superseded: boolean;
   /** A later full import gave it, so what that one lacked has ended. */
   supersededInFull: boolean;
+  /** Of the latest full import that gave it, this one included. */
+  fullAsOf?: Day | null;
+}
+
+export async function hasLaterFullImport(
+  db: Db,
+  {ibgeCode, asOf}: {ibgeCode: string; asOf: Day},
+  kind: string,
+): Promise<boolean> {
+  const later = and(
+    eq(imports.ibgeCode, ibgeCode),
+    eq(imports.kind, kind),
+    gt(imports.fullAsOf, asOf),
+  );
+  return (await db.$count(imports, later)) > 0;
 }
 
 /** Records that this import gives a kind, and compares it with earlier ones. */
@@ -30,5 +47,6 @@ export async function enterInHistory(
   if (superseded) {
     notes.push(`${kind}: data of ${newest?.asOf} is newer, and was kept.`);
   }
-  return {superseded, supersededInFull: asOf < (newest?.fullAsOf ?? asOf)};
+  const fullAsOf = newest?.fullAsOf;
+  return {superseded, supersededInFull: asOf < (fullAsOf ?? asOf), fullAsOf};
 }

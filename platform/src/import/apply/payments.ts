@@ -1,3 +1,4 @@
+import {rowsOf} from '@guiche/kit/database/types';
 import {sql, type SQL} from 'drizzle-orm';
 import {pagesOf} from '../../cursor';
 import {
@@ -40,19 +41,36 @@ function stagedPayments(timeZone: string, filter: SQL): SQL {
     order by paid_at, origin, file_row`;
 }
 
-/** Records the payments that name one of our slips, or else all the others. */
-export async function applyPayments(
-  {write, stage, notes}: Applying,
-  which: 'of slips' | 'others',
-  counts: PaymentCounts,
-): Promise<void> {
-  const {ibgeCode, settings} = write.city;
+/** The payments that name one of our slips, or else all the others. */
+type Which = 'of slips' | 'others';
+
+function filterOf({write}: Applying, which: Which): SQL {
   const slipBy = (code: string): SQL => sql`exists (
-    select from slips where ibge_code = ${ibgeCode}
+    select from slips where ibge_code = ${write.city.ibgeCode}
       and ${sql.raw(`${code} = staged_payments.${code}`)} offset 0)`;
   const ofSlip = sql`(${slipBy('txid')} or ${slipBy('barcode')})`;
-  const filter = which === 'of slips' ? ofSlip : sql`not ${ofSlip}`;
-  const query = stagedPayments(settings.timeZone, filter);
+  return which === 'of slips' ? ofSlip : sql`not ${ofSlip}`;
+}
+
+export async function hasPayments(
+  applying: Applying,
+  which: Which,
+): Promise<boolean> {
+  const found = await rowsOf(
+    applying.write.tx,
+    sql`select from staged_payments where ${filterOf(applying, which)} limit 1`,
+  );
+  return found.length > 0;
+}
+
+export async function applyPayments(
+  applying: Applying,
+  which: Which,
+  counts: PaymentCounts,
+): Promise<void> {
+  const {write, stage, notes} = applying;
+  const {timeZone} = write.city.settings;
+  const query = stagedPayments(timeZone, filterOf(applying, which));
   for await (const page of pagesOf<StagedPayment>(write.tx, query)) {
     const outcomes = await recordPayments(
       write,

@@ -1,11 +1,11 @@
 import type {Day} from '@guiche/core/dates/day';
 import type {Db} from '@guiche/kit/database/types';
-import {sql} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import type {CityWrite} from '../../cities/write';
 import type {Problems} from '../problems';
 import type {Stage} from '../staging/stage';
 
-/** An import whose files are read, inside the city's one transaction. */
+/** An import whose files are read, and that holds the register's lock. */
 export interface Applying {
   write: CityWrite;
   stage: Stage;
@@ -13,6 +13,11 @@ export interface Applying {
   notes: string[];
   asOf: Day;
   full: boolean;
+}
+
+/** Leaves out of a table the rows that this import saved while reading. */
+export function storedBefore({stage}: Applying): SQL {
+  return sql`version <> ${stage.shortcut.stamp.version}`;
 }
 
 /**

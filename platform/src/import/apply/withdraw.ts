@@ -1,11 +1,11 @@
-import {COLLECTIONS} from '@guiche/core/records/collections';
 import {rowsOf} from '@guiche/kit/database/types';
 import {sql, type SQL} from 'drizzle-orm';
-import {appendChanges, everything} from '../../feed/append';
 import {KINDS} from '../../register/kinds';
+import {announceKind} from '../../register/merge';
 import type {RegisterKind} from '../../register/records';
 import {staged} from '../staging/layout';
-import {withoutNestedLoops, type Applying} from './step';
+import {hasLaterFullImport} from './history';
+import {storedBefore, withoutNestedLoops, type Applying} from './step';
 
 export interface Withdrawal {
   withdrawn: number;
@@ -28,15 +28,17 @@ export function isUnusual({withdrawn, live}: Withdrawal): boolean {
 }
 
 export async function countWithdrawable(
-  {write, full}: Applying,
+  applying: Applying,
   kind: RegisterKind,
 ): Promise<number> {
+  const {write, full} = applying;
   const live = WITHDRAWABLE[kind];
   if (!live || !full) return 0;
   const [found] = await rowsOf<{count: number}>(
     write.tx,
     sql`select count(*)::int from ${KINDS[kind].table}
-      where ibge_code = ${write.city.ibgeCode} and ${live}`,
+      where ibge_code = ${write.city.ibgeCode} and ${live}
+        and ${storedBefore(applying)}`,
   );
   return found?.count ?? 0;
 }
@@ -62,7 +64,9 @@ export async function withdrawMissing(
   kind: RegisterKind,
 ): Promise<number> {
   const {tx, city, version} = write;
-  const {table, keys, affects = []} = KINDS[kind];
+  const ours = {ibgeCode: city.ibgeCode, asOf};
+  if (await hasLaterFullImport(tx, ours, kind)) return 0;
+  const {table, keys} = KINDS[kind];
   const sameKey = keys.map(key => `given.${key} = stored.${key}`).join(' and ');
   const [found] = await withoutNestedLoops(tx, () =>
     rowsOf<{count: number}>(
@@ -79,7 +83,6 @@ export async function withdrawMissing(
     ),
   );
   if (!found?.count) return 0;
-  const topics = COLLECTIONS.filter(c => c === kind || affects.includes(c));
-  await appendChanges(tx, city.ibgeCode, everything(topics));
+  await announceKind(write, kind);
   return found.count;
 }

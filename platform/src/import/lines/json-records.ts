@@ -64,6 +64,7 @@ function fieldsOf(kind: RecordKind): Set<string> {
 }
 
 const FIELDS = new Map([...KIND_OF_TYPE.values()].map(k => [k, fieldsOf(k)]));
+const compiled: Partial<Record<RecordKind, (typeof SCHEMAS)[RecordKind]>> = {};
 const DOCUMENT_FIELDS = ['document', 'cpf', 'cnpj', 'issuerDoc', 'takerDoc'];
 
 /** The register's schemas check a document's shape, not its check digits. */
@@ -88,7 +89,7 @@ export function recordOf(
     throw new Unreadable(`is not a field of ${quote(given.type)}.`, field);
   }
   checkDocuments(given);
-  const record = checked(SCHEMAS[kind], given);
+  const record = checked((compiled[kind] ??= z.compile(SCHEMAS[kind])), given);
   const keepsEmail = kind === 'people' && !('email' in given);
   return keepsEmail ? {...record, email: EMAIL_NOT_GIVEN} : record;
 }

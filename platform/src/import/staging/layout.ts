@@ -40,7 +40,7 @@ function columnsOf(kind: StagedKind): [field: string, column: Column][] {
 export function createStaged(kind: StagedKind): SQL {
   const names = columnsOf(kind).map(([field]) => toSnakeCase(field));
   return sql`
-    create temp table ${staged(kind)} as
+    create temp table ${staged(kind)} on commit drop as
     select 0 as origin, 0 as file_row, ${sql.raw(names.join())}
     from ${tableOf(kind)} with no data`;
 }
@@ -65,10 +65,10 @@ export type Encoder = (record: object, origin: number, row: number) => string;
 export function encoderFor(kind: StagedKind): Encoder {
   const columns = columnsOf(kind).map(([field, column]) => ({field, column}));
   return (record, origin, row) => {
-    let line = `${origin}\t${row}`;
+    const cells = [`${origin}`, `${row}`];
     for (const {field, column} of columns) {
-      line += `\t${encode((record as Record<string, unknown>)[field], column)}`;
+      cells.push(encode((record as Record<string, unknown>)[field], column));
     }
-    return `${line}\n`;
+    return `${cells.join('\t')}\n`;
   };
 }

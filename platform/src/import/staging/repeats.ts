@@ -11,11 +11,13 @@ interface Conflict extends StagedPlace {
   first: StagedPlace;
 }
 
-async function hasRepeats(db: Db, kind: RegisterKind): Promise<boolean> {
-  const keys = sql.raw(KINDS[kind].keys.join());
+/** Hashes sort faster than text, and a collision only costs the full check. */
+async function mayRepeat(db: Db, kind: RegisterKind): Promise<boolean> {
+  const key = sql.raw(KINDS[kind].keys.join(` || ' ' || `));
   const found = await rowsOf(
     db,
-    sql`select from ${staged(kind)} group by ${keys} having count(*) > 1 limit 1`,
+    sql`select from ${staged(kind)}
+      having count(*) > count(distinct hashtextextended(${key}, 0))`,
   );
   return found.length > 0;
 }
@@ -27,7 +29,8 @@ export async function dropRepeats(
   stage: Stage,
   problems: Problems,
 ): Promise<void> {
-  if (!(await hasRepeats(db, kind))) return;
+  if (stage.unsavedOf(kind) === 0 || !(await mayRepeat(db, kind))) return;
+  if (kind === 'debts') await stage.shortcut.restoreRepeated();
   const {keys} = KINDS[kind];
   const content = sql.raw(`md5(row(${sourceColumnsOf(kind).join()})::text)`);
   const conflicts = await rowsOf<Conflict>(

@@ -9,16 +9,12 @@ import type {
   Records,
 } from '../intake';
 import {refusal, Unreadable, type Place} from '../problems';
-import {
-  createStaged,
-  encoderFor,
-  type Encoder,
-  type StagedKind,
-} from './layout';
+import {createStaged, type StagedKind} from './layout';
+import {Pile} from './pile';
 import type {Session} from './session';
+import type {Shortcut} from './shortcut';
 
-// Small, so that a batch's text dies young instead of loading the collector.
-const CHARACTERS_PER_COPY = 100_000;
+const CHARACTERS_PER_COPY = 1_000_000;
 
 /** A staged row's place, as SQL gives it. */
 export interface StagedPlace {
@@ -26,34 +22,29 @@ export interface StagedPlace {
   file_row: number;
 }
 
-interface Pile {
-  encode: Encoder;
-  text: string;
-  rows: number;
-  created: boolean;
-}
-
 interface CityTime {
   timeZone: string;
   now: Date;
 }
 
-/** Holds an import's rows in temporary tables, before the city is locked. */
+/** Holds an import's rows in temporary tables, before anything is locked. */
 export class Stage implements Intake {
   readonly charter = new GivenCharter();
   private readonly piles = new Map<StagedKind, Pile>();
   private readonly origins: Origin[] = [];
   private copying: Promise<void> = Promise.resolve();
+  private aborted = false;
 
   constructor(
     private readonly session: Session,
+    readonly shortcut: Shortcut,
     private readonly time: CityTime,
   ) {}
 
   private pileOf(kind: StagedKind): Pile {
     let pile = this.piles.get(kind);
     if (!pile) {
-      pile = {encode: encoderFor(kind), text: '', rows: 0, created: false};
+      pile = new Pile(kind);
       this.piles.set(kind, pile);
       // So a full import of relationships with no owner withdraws the former.
       if (kind === 'relationships') this.pileOf('ownerships');
@@ -67,6 +58,11 @@ export class Stage implements Intake {
 
   rowsOf(kind: StagedKind): number {
     return this.piles.get(kind)?.rows ?? 0;
+  }
+
+  /** Those that did not take the shortcut. */
+  unsavedOf(kind: StagedKind): number {
+    return this.rowsOf(kind) - (kind === 'debts' ? this.shortcut.saved : 0);
   }
 
   placeOf({origin, file_row: row}: StagedPlace, column?: string): Place {
@@ -101,9 +97,7 @@ export class Stage implements Intake {
     if (kind === 'charter') return this.charter.addRest(record);
     if (kind === 'payments') this.checkPayment(record as GivenPayment);
     if (this.origins.at(-1) !== origin) this.origins.push(origin);
-    const pile = this.pileOf(kind);
-    pile.text += pile.encode(record, this.origins.length - 1, row);
-    pile.rows += 1;
+    this.pileOf(kind).add(record, this.origins.length - 1, row);
     if (kind !== 'relationships') return;
     const {id: relationshipId, owners} = record as Records['relationships'];
     for (const document of owners) {
@@ -127,24 +121,42 @@ export class Stage implements Intake {
     return refusal(place, 'holds a value that cannot be stored.');
   }
 
+  private async copy(kind: StagedKind, pieces: string[]): Promise<void> {
+    const rows = pieces.map(text => Buffer.from(text));
+    await this.session.copy(`staged_${kind}`, rows).catch(error => {
+      // The transaction is lost, but the files may have more problems to name.
+      this.aborted = true;
+      throw this.explain(error, pieces.join(''));
+    });
+  }
+
+  private async send(kind: StagedKind, pile: Pile): Promise<void> {
+    const {shortcut} = this;
+    const many = pile.created || pile.characters >= CHARACTERS_PER_COPY;
+    const {pieces, count} = pile.take();
+    const direct = kind === 'debts' && many && shortcut.open;
+    const save = direct ? shortcut.prepare(pieces, count) : undefined;
+    await this.copied();
+    if (this.aborted) return;
+    if (!pile.created) await this.session.db.execute(createStaged(kind));
+    pile.created = true;
+    this.copying = Promise.resolve(save?.()).then(saved =>
+      saved ? undefined : this.copy(kind, pieces),
+    );
+    // It is awaited by the next batch, or by `finish`.
+    this.copying.catch(() => {});
+  }
+
   /** PostgreSQL takes one batch while the next is being read. */
   async drain(atLeast = CHARACTERS_PER_COPY): Promise<void> {
     for (const [kind, pile] of this.piles) {
-      const {text} = pile;
-      if (text.length < atLeast) continue;
-      pile.text = '';
-      await this.copied();
-      if (!pile.created) await this.session.db.execute(createStaged(kind));
-      pile.created = true;
-      this.copying = this.session.copy(`staged_${kind}`, text).catch(error => {
-        throw this.explain(error, text);
-      });
-      // It is awaited by the next batch, or by `finish`.
-      this.copying.catch(() => {});
+      pile.pack();
+      if (pile.characters >= atLeast) await this.send(kind, pile);
     }
   }
 
-  private copied(): Promise<void> {
+  /** Waits for the batch that is on its way. */
+  copied(): Promise<void> {
     const {copying} = this;
     this.copying = Promise.resolve();
     return copying;
