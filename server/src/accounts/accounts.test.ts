@@ -129,6 +129,22 @@ test('changing the e-mail or password takes the password', async () => {
   );
 });
 
+test("starting afresh buys no more guesses at another's address", async () => {
+  const [cpf, email] = [generateCpf(), 'golpe@example.com'];
+  const {call, register, bind} = newHandset(rig);
+  const guess = () => call(api.changeEmail, {body: {code: '000000'}});
+  await register(cpf, email);
+  await bind(email);
+  for (let tries = 0; tries < 10; tries++) {
+    await expect(guess()).rejects.toEqual(refused('invalid_code'));
+  }
+  await call(api.requestDeletion, {body: {password: PASSWORD}});
+  await expect.poll(() => subjects(email)).toContain('foram apagados');
+  await register(cpf, email);
+  await bind(email);
+  await expect(guess()).rejects.toEqual(refused('rate_limited'));
+});
+
 test("a city's recovery code erases the holder and proves that city alone", async () => {
   const old = await newPhone(rig, {cities: [ACRE, CAMPINAS]});
   const [{code}] = await issueCodes(rig.platform.context, ACRE, 'recovery', [

@@ -6,13 +6,19 @@ import {askerOf} from '../limits/asker';
 import {newEmailLetter, newPasswordLetter} from '../mail/announcements';
 import {enqueueMail, hastenMail} from '../mail/outbox';
 import {recordAccess} from '../privacy/access-records';
-import {holderOf, lockAccount, storePushToken, toUser} from './accounts';
+import {
+  accountOf,
+  holderOf,
+  lockAccount,
+  storePushToken,
+  toUser,
+} from './accounts';
 import {mailCodeIfRegistered, redeemBlindCode} from './blind-codes';
 import {mailCode, redeemCode, type CodeSlot} from './codes';
 import {hintOf} from './email-hint';
 import {checkPassword, hashPassword} from './passwords';
 import {revokeAccess} from './sessions';
-import {emailCodes, users} from './tables';
+import {emailCodes, users, type Account} from './tables';
 
 async function setPassword(
   context: ServerContext,
@@ -71,9 +77,10 @@ export async function resetWithCode(
 }
 
 // Not trusted, though it is the bound device: a guessed code would pass off
-// someone else's address as proved, and cities link on that.
-function emailSlot(request: FastifyRequest, userId: string): CodeSlot {
-  return {purpose: 'email', target: userId, asker: askerOf(request)};
+// someone else's address as proved, and cities link on that. Counted per CPF,
+// so that deleting the account and starting afresh buys no more guesses.
+function emailSlot(request: FastifyRequest, {cpf}: Account): CodeSlot {
+  return {purpose: 'email', target: cpf, asker: askerOf(request)};
 }
 
 export async function mailEmailChangeCode(
@@ -82,8 +89,8 @@ export async function mailEmailChangeCode(
   {userId}: Citizen,
   {email, password}: {email: string; password: string},
 ): Promise<void> {
-  await checkPassword(context, userId, password);
-  await mailCode(context, emailSlot(request, userId), {userId, to: email});
+  const account = await checkPassword(context, userId, password);
+  await mailCode(context, emailSlot(request, account), {userId, to: email});
 }
 
 export async function confirmEmailChange(
@@ -92,7 +99,7 @@ export async function confirmEmailChange(
   {userId}: Citizen,
   code: string,
 ): Promise<User> {
-  const slot = emailSlot(request, userId);
+  const slot = emailSlot(request, await accountOf(context.db, userId));
   const {to: email} = await redeemCode(context, slot, code);
   const before = await context.db.transaction(async tx => {
     const account = await lockAccount(tx, userId);
