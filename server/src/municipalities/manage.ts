@@ -19,6 +19,7 @@ import {
   platformClient,
   type ConnectorSettings,
 } from './platform-client';
+import {requireSamePeople} from './same-people';
 import {municipalities} from './tables';
 
 /** What the operator's command has at hand; a server's context fits too. */
@@ -37,14 +38,18 @@ export interface MunicipalitySetup {
 }
 
 async function greetPlatform(
-  settings: ConnectorSettings,
+  {db, settings}: OperatorAccess,
   {ibgeCode, platformUrl, key}: MunicipalitySetup,
 ): Promise<CityDetails & {feedCursor: string}> {
   const call = platformClient(settings, platformUrl, key);
   try {
     // The cursor comes first, so that no change to the details is missed.
     const {nextCursor} = await call(listChanges, {query: {}});
-    return {...(await fetchDetails(call, ibgeCode)), feedCursor: nextCursor};
+    const details = await fetchDetails(call, ibgeCode);
+    if ((await savedRow(db, ibgeCode))?.platformUrl !== platformUrl) {
+      await requireSamePeople(db, call, ibgeCode);
+    }
+    return {...details, feedCursor: nextCursor};
   } catch (error) {
     if (!isRefusal(error)) throw error;
     throw new SetupError(
@@ -63,12 +68,13 @@ async function savedRow(db: Db, ibgeCode: string) {
 
 /** Adds or updates a municipality, once its platform has accepted the key. */
 export async function saveMunicipality(
-  {db, clock, settings}: OperatorAccess,
+  operator: OperatorAccess,
   setup: MunicipalitySetup,
 ): Promise<void> {
+  const {db, clock, settings} = operator;
   const {ibgeCode: id, platformUrl, trust} = setup;
   if (!placeOf(id)) throw new SetupError(`IBGE lists no municipality ${id}.`);
-  const {feedCursor, ...details} = await greetPlatform(settings, setup);
+  const {feedCursor, ...details} = await greetPlatform(operator, setup);
   const sealedKey = sealKey(settings.secret, id, setup.key);
   const access = {platformUrl, sealedKey, trust};
   await db.transaction(async tx => {

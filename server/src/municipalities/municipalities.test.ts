@@ -2,10 +2,13 @@ import {
   announceChanges,
   searchMunicipalities,
 } from '@guiche/core/api/municipalities';
+import {CONNECTOR_PREFIX} from '@guiche/core/connector/routes';
+import {Refusal} from '@guiche/core/contract/problem';
 import {newSecret} from '@guiche/kit/secrets';
 import {updateCity} from '@guiche/platform/cities/store';
-import {expect, test} from 'vitest';
-import {apiOf} from '../sync/testing/phone';
+import {afterAll, afterEach, describe, expect, test} from 'vitest';
+import {apiOf, newPhone} from '../sync/testing/phone';
+import {startRelay} from '../sync/testing/relay';
 import {ACRE, CAMPINAS} from '../sync/testing/rig';
 import {useRig} from '../sync/testing/use-rig';
 import {
@@ -65,6 +68,41 @@ test('a wrong code, key or address saves nothing and says why', async () => {
   const settings = {...context.settings, platformTimeoutMs: 200};
   await save({}, {...context, settings}).toThrow('platform_unreachable');
   expect(await listMunicipalities(context)).toHaveLength(2);
+});
+
+describe('a city that moves to another address', async () => {
+  const moved = await startRelay(rig.platform.origin);
+  afterAll(moved.close);
+  afterEach(async () => {
+    moved.behave();
+    await saveMunicipality(context, rig.acre);
+  });
+  const platformUrl = moved.origin + CONNECTOR_PREFIX;
+  const move = () => saveMunicipality(context, {...rig.acre, platformUrl});
+  const address = async () => (await context.connectors.get(ACRE)).platformUrl;
+  const phone = await newPhone(rig);
+  await phone.link();
+
+  test('keeps its links when it keeps its ids', async () => {
+    await move();
+    expect(await address()).toBe(platformUrl);
+    expect(await phone.links()).toHaveLength(1);
+  });
+
+  test("is refused when a citizen's id may now be another's", async () => {
+    moved.tamper(/lookup/, found => ({...found, personId: 'renumbered'}));
+    await expect(move()).rejects.toThrow('to someone else');
+    moved.answer(/lookup/, 404, new Refusal('no_record').toProblem());
+    await expect(move()).rejects.toThrow('to someone else');
+    expect(await address()).toBe(rig.acre.platformUrl);
+  });
+
+  test('may have forgotten a citizen, if it gave their id to nobody', async () => {
+    moved.answer(/people/, 404, new Refusal('not_found').toProblem());
+    moved.answer(/lookup/, 404, new Refusal('no_record').toProblem());
+    await move();
+    expect(await address()).toBe(platformUrl);
+  });
 });
 
 test('a rotated key ends the fault and the old key', async () => {
