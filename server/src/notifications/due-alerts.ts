@@ -4,11 +4,13 @@ import {dayIn, type Day} from '@guiche/core/dates/day';
 import {alertDayOf} from '@guiche/core/notifications/due-alert';
 import {rowsOf, type Db} from '@guiche/kit/database/types';
 import {sql, type SQL} from 'drizzle-orm';
+import {lockAccount} from '../accounts/accounts';
 import type {ServerContext} from '../context';
 import {municipalities} from '../municipalities/tables';
 import {hasIdIn, takeTurn} from '../records/rows';
 import {records} from '../records/tables';
 import {createNotification} from './create';
+import {claimAlerts, purgeSentAlerts} from './sent-alerts';
 
 interface Candidate {
   linkId: string;
@@ -25,38 +27,49 @@ function unalertedWithin(today: Day, leadDays: SQL): SQL {
 
 /** One alert for each due date, and each debt in only one alert, ever. */
 async function alertLink(
+  context: ServerContext,
   tx: Db,
-  {linkId, leadDays}: Candidate,
+  {linkId, userId, leadDays}: Candidate,
   today: Day,
-  createdAt: Date,
 ): Promise<string[]> {
+  // The account before its link, as an erasure locks them.
+  await lockAccount(tx, userId);
   await takeTurn(tx, {linkId, collection: 'debts'});
-  const rows = await rowsOf<{shown: string}>(
+  const rows = await rowsOf<{shown: string; platformId: string}>(
     tx,
-    sql`select r.shown from records r where r.link_id = ${linkId}
-          and ${unalertedWithin(today, sql`${leadDays}::int`)}
-        order by r.sort_key, r.id`,
+    sql`select r.shown, r.platform_id as "platformId" from records r
+      where r.link_id = ${linkId}
+        and ${unalertedWithin(today, sql`${leadDays}::int`)}
+      order by r.sort_key, r.id`,
   );
-  const debts = rows
-    .map(({shown}) => JSON.parse(shown) as Debt)
+  const due = rows
+    .map(({shown, platformId}) => ({
+      ...(JSON.parse(shown) as Debt),
+      platformId,
+    }))
     .filter(debt => alertDayOf(debt, leadDays, today) === today);
+  await tx
+    .update(records)
+    .set({alerted: true})
+    .where(hasIdIn(due.map(({id}) => id)));
+  const debts = await claimAlerts(context, tx, userId, due);
   const created: string[] = [];
   for (const dueDate of new Set(debts.map(debt => debt.dueDate))) {
     const recordIds = debts
       .filter(debt => debt.dueDate === dueDate)
       .map(({id}) => id);
-    await tx.update(records).set({alerted: true}).where(hasIdIn(recordIds));
-    const alert = {linkId, recordIds, dueDate, createdAt};
+    const alert = {linkId, recordIds, dueDate, createdAt: context.clock()};
     created.push(await createNotification(tx, {...alert, kind: 'due_soon'}));
   }
   return created;
 }
 
 async function alertCity(
-  {db, clock, realtime}: ServerContext,
+  context: ServerContext,
   municipalityId: string,
   today: Day,
 ): Promise<void> {
+  const {db, realtime} = context;
   const candidates = await rowsOf<Candidate>(
     db,
     sql`select l.id as "linkId", l.user_id as "userId", p.alert_lead_days as "leadDays"
@@ -67,10 +80,10 @@ async function alertCity(
   );
   for (const candidate of candidates) {
     const created = await db
-      .transaction(tx => alertLink(tx, candidate, today, clock()))
+      .transaction(tx => alertLink(context, tx, candidate, today))
       .catch((error: unknown) => {
-        // Unlinked since the search.
-        if (isRefusal(error, 'not_found')) return [];
+        // Unlinked or erased since the search.
+        if (isRefusal(error, 'not_found', 'unauthenticated')) return [];
         throw error;
       });
     for (const notificationId of created) {
@@ -80,6 +93,7 @@ async function alertCity(
 }
 
 export async function sendDueAlerts(context: ServerContext): Promise<void> {
+  await purgeSentAlerts(context);
   const {id, profile} = municipalities;
   const cities = await context.db.select({id, profile}).from(municipalities);
   for (const city of cities) {

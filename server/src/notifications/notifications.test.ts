@@ -1,4 +1,5 @@
 import {savePrefs} from '@guiche/core/api/account';
+import {deleteLink} from '@guiche/core/api/municipalities';
 import {
   acknowledgeNotifications,
   listNotifications,
@@ -121,6 +122,22 @@ test('missed days are caught up on, by each lead, until the due date', async () 
   await alertAt('2027-03-09T15:00:00Z');
   const counts = await Promise.all([missed, past, early, later].map(waiting));
   expect(counts.map(all => all.length)).toEqual([1, 0, 1, 0]);
+});
+
+test('linking again repeats no alert, and its trace ends with the due date', async () => {
+  const phone = await owing('2027-04-10');
+  await alertAt('2027-04-07T15:00:00Z');
+  expect(await waiting(phone)).toHaveLength(1);
+  await phone.call(deleteLink, {params: (await phone.links())[0]});
+  await rig.write({debts: [phone.debt('other', {dueDate: '2027-04-10'})]});
+  await phone.link();
+  await alertAt('2027-04-11T04:30:00Z');
+  const other = (await phone.list('debts')).find(
+    debt => debt.description === 'other',
+  );
+  expect(await waiting(phone)).toMatchObject([{recordIds: [other.id]}]);
+  await alertAt('2027-04-12T15:00:00Z');
+  expect(await rig.count('sent_alerts')).toBe(0);
 });
 
 test.runIf(onPostgres)('two nodes running the job alert once', async () => {

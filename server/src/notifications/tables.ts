@@ -1,6 +1,15 @@
 import type {Notification} from '@guiche/core/api/sync';
 import {instantColumn} from '@guiche/kit/database/columns';
-import {bigserial, date, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  date,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {users} from '../accounts/tables';
 import {linkColumn} from '../links/tables';
 
 /** Kept until the phone acknowledges them. */
@@ -16,4 +25,18 @@ export const notifications = pgTable(
     createdAt: instantColumn().notNull(),
   },
   table => [index().on(table.linkId, table.position)],
+);
+
+/** Outlives a link until the due date, so that linking again repeats no alert. */
+export const sentAlerts = pgTable(
+  'sent_alerts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    /** A keyed hash of the debt, as nothing readable may outlive its link. */
+    debt: text().notNull(),
+    keptUntil: instantColumn().notNull(),
+  },
+  table => [primaryKey({columns: [table.userId, table.debt]})],
 );
