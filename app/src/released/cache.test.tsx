@@ -18,7 +18,7 @@ import {press} from '@/testing/actions';
 import {startApp} from '@/testing/open-app';
 import {phone} from '@/testing/phone';
 import {createScriptedBackend} from '@/testing/scripted-backend';
-import {habitsOf, PHONE_TIME} from './habits';
+import {habitsOf, PHONE_TIME} from './testing/habits';
 
 jest.mock('react-native-screens', () => ({
   ...jest.requireActual('react-native-screens'),

@@ -26,7 +26,7 @@ const QUEUE_A_JOB = `
 
 /** The app's native modules have stand-ins only under Jest. */
 async function usePhone(settings: object): Promise<void> {
-  const writer = ['--testMatch', '**/released/write-cache.ts'];
+  const writer = ['--testMatch', '**/released/testing/write-cache.ts'];
   await promisify(execFile)(
     'npx',
     ['jest', ...writer, '--selectProjects', 'android'],
