@@ -20,6 +20,7 @@ export function phrasingOf({
   const isAsked = ({term}: Word): boolean => positions.has(term);
 
   function pairShare(texts: Word[][]): number {
+    if (words.length < 2) return 0;
     const pairs = new Set<number>();
     for (const text of texts) {
       let previous: number | undefined;
@@ -30,13 +31,13 @@ export function phrasingOf({
         previous = position;
       }
     }
-    return pairs.size / Math.max(1, words.length - 1);
+    return pairs.size / (words.length - 1);
   }
 
   return ({title, keywords, description}) => {
-    const named = [title, ...keywords].flat();
+    const names = [title, ...keywords];
     const sameForms = words.filter(({form}) =>
-      named.some(word => word.form === form),
+      names.some(name => name.some(word => word.form === form)),
     );
     const isKeyword = keywords.some(
       keyword => keyword.length === words.length && keyword.every(isAsked),
@@ -47,7 +48,7 @@ export function phrasingOf({
         Math.max(1, title.length) +
       (BONUS.sameForms * sameForms.length) / words.length +
       BONUS.titlePairs * pairShare([title]) +
-      BONUS.textPairs * pairShare([title, ...keywords, description]) +
+      BONUS.textPairs * pairShare([...names, description]) +
       BONUS.wholeKeyword * Number(isKeyword)
     );
   };

@@ -1,5 +1,5 @@
-import MiniSearch from 'minisearch';
 import type {CharterService} from '../schema';
+import {FieldIndex} from './field-index';
 import {acronymsOf, namesIn} from './initials';
 import {Memo} from './memo';
 import {Vocabulary} from './vocabulary';
@@ -24,7 +24,8 @@ export interface Postings {
   rarity: number;
 }
 
-const BM25 = {k: 1.5, b: 0.7, d: 0};
+/** The slowest terms to look up, and the likeliest to finish a word. */
+const COMMON_TERMS = 400;
 
 function rarityOf(holders: number, total: number): number {
   return Math.log(1 + (total - holders + 0.5) / (holders + 0.5));
@@ -46,15 +47,11 @@ function withoutAddresses(text: string): string {
 export class ServiceIndex {
   readonly vocabulary = new Vocabulary();
   readonly entries: IndexedService[];
+  private readonly common = new Map<string, Postings>();
   private readonly cache = new Memo<Postings>();
   private readonly fields = FIELDS.map(name => ({
     name,
-    index: new MiniSearch<{id: number; terms: string}>({
-      fields: ['terms'],
-      tokenize: terms => terms.split(' '),
-      processTerm: term => term,
-      searchOptions: {bm25: BM25},
-    }),
+    index: new FieldIndex(),
   }));
 
   constructor(services: CharterService[]) {
@@ -66,7 +63,7 @@ export class ServiceIndex {
     }));
   }
 
-  /** Indexes one field of one service at each step. */
+  /** Each step indexes one field of one service, or looks up a common term. */
   *build(): Generator<void> {
     for (const {name, index} of this.fields) {
       for (const [id, entry] of this.entries.entries()) {
@@ -76,16 +73,22 @@ export class ServiceIndex {
         yield;
       }
     }
+    for (const term of this.vocabulary.commonest(COMMON_TERMS)) {
+      this.common.set(term, this.lookUp(term));
+      yield;
+    }
   }
 
   postings(term: string): Postings {
-    return this.cache.get(term, () => this.lookUp(term));
+    return (
+      this.common.get(term) ?? this.cache.get(term, () => this.lookUp(term))
+    );
   }
 
   private lookUp(term: string): Postings {
     const strengths = new Map<number, number>();
     for (const {name, index} of this.fields) {
-      const hits = index.search(term);
+      const hits = index.holdersOf(term);
       // Dividing takes out the rarity that MiniSearch counted in this field.
       const weight =
         FIELD_WEIGHTS[name] / rarityOf(hits.length, index.documentCount);

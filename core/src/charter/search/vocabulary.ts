@@ -72,6 +72,10 @@ export class Vocabulary {
     return mostUsedTerms([...spelled, ...byEar], limit);
   }
 
+  commonest(limit: number): string[] {
+    return mostUsedTerms(this.entries.values(), limit);
+  }
+
   /** Longer words built on a root: "pescador" for "pesca". */
   relatives(root: string): string[] {
     return mostUsedTerms(this.byForm.atPrefix(root).values(), MAX_CORRECTIONS);
