@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {setImmediate} from 'node:timers/promises';
 import {openDatabase} from '@guiche/kit/database/open';
 import {createLogger} from '@guiche/kit/log/logger';
 import {packagePath} from '@guiche/kit/paths';
@@ -23,17 +23,20 @@ test.runIf(onPostgres)(
         "select from pg_stat_activity where datname = current_database() and query like 'LISTEN%'",
       );
     vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
-    const acquired = once(pool, 'acquire');
-    pool.once('acquire', client => client.connection.stream.destroy());
+    const doomed = await pool.connect();
+    vi.spyOn(pool, 'connect').mockImplementationOnce(async () => {
+      doomed.connection.stream.destroy();
+      return doomed;
+    });
     const cluster = joinCluster(pool, log, () => {});
     const io = new Server({adapter: cluster.adapter});
-    const [client] = await acquired;
-    await new Promise(resolve => client.once('end', resolve));
-    const connect = vi.spyOn(pool, 'connect');
+    await new Promise(resolve => doomed.once('end', resolve));
+    await setImmediate();
+    pool.connect.mockClear();
     vi.advanceTimersByTime(LONGEST_RECONNECTION_MS);
     vi.useRealTimers();
 
-    expect(connect).toHaveBeenCalledOnce();
+    expect(pool.connect).toHaveBeenCalledOnce();
     await expect.poll(listeners).toHaveLength(1);
     await io.sockets.adapter.close();
     await cluster.close();
