@@ -1,31 +1,10 @@
+import {clockIn, formatDay} from '@guiche/core/dates/day';
 import {i18n} from './i18n';
-
-const formats = new Map<string | undefined, Intl.DateTimeFormat>();
-
-function partsOf(instant: string, timeZone?: string): Record<string, string> {
-  const format =
-    formats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
-  formats.set(timeZone, format);
-  const parts = format.formatToParts(new Date(instant));
-  return Object.fromEntries(parts.map(part => [part.type, part.value]));
-}
 
 /** In a municipality's time zone, or the phone's when none is given. */
 export function formatInstant(instant: string, timeZone?: string): string {
-  const {day, month, year, hour, minute} = partsOf(instant, timeZone);
-  return i18n.t('instant', {
-    day: `${day}/${month}/${year}`,
-    time: `${hour}:${minute}`,
-  });
+  const {day, time} = clockIn(timeZone, new Date(instant));
+  return i18n.t('instant', {day: formatDay(day), time});
 }
 
 /** From `YYYY-MM`. */

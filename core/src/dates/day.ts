@@ -6,28 +6,44 @@ import {parseISO} from 'date-fns/parseISO';
 /** A calendar day, `YYYY-MM-DD`. Days compare correctly as strings. */
 export type Day = string;
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+export const BRASILIA = 'America/Sao_Paulo';
 
-function dayFormatFor(timeZone: string): Intl.DateTimeFormat {
-  let format = dayFormats.get(timeZone);
+const clockFormats = new Map<string | undefined, Intl.DateTimeFormat>();
+
+function clockFormatFor(timeZone: string | undefined): Intl.DateTimeFormat {
+  let format = clockFormats.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
     });
-    dayFormats.set(timeZone, format);
+    clockFormats.set(timeZone, format);
   }
   return format;
 }
 
+/** The day and `HH:MM` of an instant in a zone; with none, in the device's. */
+export function clockIn(
+  timeZone: string | undefined,
+  instant: Date,
+): {day: Day; time: string} {
+  const parts = clockFormatFor(timeZone).formatToParts(instant);
+  const read = (...types: string[]): (string | undefined)[] =>
+    types.map(type => parts.find(part => part.type === type)?.value);
+  return {
+    day: read('year', 'month', 'day').join('-'),
+    time: read('hour', 'minute').join(':'),
+  };
+}
+
 /** The day that an instant falls on in a municipality's time zone. */
 export function dayIn(timeZone: string, instant: Date): Day {
-  const parts = dayFormatFor(timeZone).formatToParts(instant);
-  return ['year', 'month', 'day']
-    .map(type => parts.find(part => part.type === type)?.value)
-    .join('-');
+  return clockIn(timeZone, instant).day;
 }
 
 export function addDays(day: Day, count: number): Day {
