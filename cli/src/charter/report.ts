@@ -1,15 +1,11 @@
 import {gapsOf} from '@guiche/core/charter/gaps';
 import {withCityDefaults} from '@guiche/core/charter/services';
 import type {DatedCharter} from '@guiche/platform/charter/store';
+import {printable} from '@guiche/platform/import/problems';
 
 export interface GapReport {
   complete: boolean;
   lines: string[];
-}
-
-/** A title could otherwise move the cursor or recolour the terminal. */
-function printable(text: string): string {
-  return text.replace(/\p{Cc}+/gu, ' ');
 }
 
 export function gapReport(charter: DatedCharter): GapReport {

@@ -4,15 +4,17 @@ import {readCpf} from '../documents/tax-id';
 
 // Messages are stable codes that the app translates beside the field.
 
+/** A transform that gives what `read` makes of the text, or refuses it. */
+export function readOr(read: (typed: string) => string | null, fault: string) {
+  return (typed: string, context: z.RefinementCtx): string => {
+    const value = read(typed);
+    if (value === null) context.addIssue(typed.trim() ? fault : 'required');
+    return value ?? z.NEVER;
+  };
+}
+
 function readAs(read: (typed: string) => string | null, code: string) {
-  return z
-    .string('required')
-    .max(40, code)
-    .transform((typed, context) => {
-      const value = read(typed);
-      if (value === null) context.addIssue(typed.trim() ? code : 'required');
-      return value ?? z.NEVER;
-    });
+  return z.string('required').max(40, code).transform(readOr(read, code));
 }
 
 /** Typed text. PostgreSQL cannot hold NUL, so it is refused here. */

@@ -1,18 +1,14 @@
 import {getPixKeyInfo} from '@brazilian-utils/brazilian-utils/get-pix-key-info';
 import * as z from 'zod';
-import {typedText} from '../contract/fields';
+import {readOr, typedText} from '../contract/fields';
 import {readCnpj} from '../documents/tax-id';
 import {BANK_CODE, ISSUER_CODE} from './compose-line';
 
 function canonical(read: (typed: string) => string | null, message: string) {
-  return typedText(100).transform((typed, context) => {
-    const value = read(typed);
-    if (value === null) context.addIssue(message);
-    return value ?? z.NEVER;
-  });
+  return typedText(100).transform(readOr(read, message));
 }
 
-export const cnpjField = canonical(readCnpj, 'is not a valid CNPJ');
+const cnpjField = canonical(readCnpj, 'is not a valid CNPJ');
 
 export const pixKeyField = canonical(
   typed => getPixKeyInfo(typed)?.value ?? null,
@@ -62,4 +58,3 @@ export const paymentTrust = z
   });
 
 export type PaymentTrust = z.output<typeof paymentTrust>;
-export type PaymentTrustInput = z.input<typeof paymentTrust>;

@@ -1,6 +1,7 @@
 import type {bindDevice, getBinding} from '@guiche/core/api/account';
 import {Refusal} from '@guiche/core/contract/problem';
 import type {RouteOutput, RouteRequest} from '@guiche/core/contract/route';
+import {hintOf} from '@guiche/core/documents/email-hint';
 import type {Db} from '@guiche/kit/database/types';
 import {millisecondsInDay} from 'date-fns/constants';
 import {and, eq, ne} from 'drizzle-orm';
@@ -20,7 +21,6 @@ import {
   toDevice,
 } from './accounts';
 import {mailCode, redeemCode, type CodeSlot} from './codes';
-import {hintOf} from './email-hint';
 import {openSession} from './sessions';
 import {devices, sessions, users, type Account} from './tables';
 

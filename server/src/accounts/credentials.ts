@@ -1,4 +1,5 @@
 import type {User} from '@guiche/core/api/account';
+import {hintOf} from '@guiche/core/documents/email-hint';
 import {eq} from 'drizzle-orm';
 import type {FastifyRequest} from 'fastify';
 import type {Citizen, ServerContext} from '../context';
@@ -15,7 +16,6 @@ import {
 } from './accounts';
 import {mailCodeIfRegistered, redeemBlindCode} from './blind-codes';
 import {mailCode, redeemCode, type CodeSlot} from './codes';
-import {hintOf} from './email-hint';
 import {checkPassword, hashPassword} from './passwords';
 import {revokeAccess} from './sessions';
 import {emailCodes, users, type Account} from './tables';

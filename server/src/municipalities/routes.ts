@@ -1,9 +1,9 @@
 import {searchMunicipalities} from '@guiche/core/api/municipalities';
+import {pageFrom} from '@guiche/core/contract/paging';
 import {PLACES, type Place} from '@guiche/core/municipalities/directory';
 import {compareNames} from '@guiche/core/municipalities/order';
 import {createPlaceSearch} from '@guiche/core/municipalities/search';
 import type {Http, ServerContext} from '../context';
-import {pageFrom} from '../records/cursor';
 import {describeMunicipality} from './details';
 import {municipalities} from './tables';
 

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import type {Prefs} from '@guiche/core/api/account';
 import type {CitizenRecord} from '@guiche/core/api/records';
 import type {Notification} from '@guiche/core/api/sync';
+import {WANTED_BY} from '@guiche/core/notifications/wanted';
 import {signatureStateAt} from '@guiche/core/records/signature-state';
 import type {Collection} from '@guiche/core/records/collections';
 import type {Db} from '@guiche/kit/database/types';
@@ -12,24 +12,20 @@ import {notifications} from './tables';
 
 interface Announcement<C extends Collection> {
   kind: Notification['kind'];
-  wantedBy: keyof Prefs;
   isNews(record: CitizenRecord<C>, now: Date): boolean;
 }
 
 const ANNOUNCEMENTS: {[C in Collection]?: Announcement<C>} = {
   debts: {
     kind: 'new_debt',
-    wantedBy: 'notifyDebts',
     isNews: debt => debt.status === 'pending',
   },
   messages: {
     kind: 'new_message',
-    wantedBy: 'notifyMessages',
     isNews: message => message.readAt === null,
   },
   signatures: {
     kind: 'signature_request',
-    wantedBy: 'notifySignatures',
     isNews: (request, now) => signatureStateAt(request, now) === 'pending',
   },
 };
@@ -69,7 +65,7 @@ export async function notifyOfArrivals<C extends Collection>(
     .select()
     .from(prefs)
     .where(eq(prefs.userId, userId));
-  if (!chosen?.[announcement.wantedBy]) return [];
+  if (!chosen?.[WANTED_BY[announcement.kind]]) return [];
   const {kind} = announcement;
   return [
     await createNotification(tx, {linkId, kind, recordIds, createdAt: now}),

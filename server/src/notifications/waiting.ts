@@ -1,9 +1,9 @@
 import type {Notification} from '@guiche/core/api/sync';
+import {numberIn} from '@guiche/core/contract/paging';
 import type {Page} from '@guiche/core/contract/route';
 import type {Db} from '@guiche/kit/database/types';
 import {and, eq, gt, inArray} from 'drizzle-orm';
 import {links} from '../links/tables';
-import {numberIn} from '../records/cursor';
 import {notifications} from './tables';
 
 /** Oldest first; all of them when there is no limit. */
