@@ -16,14 +16,21 @@ interface Options<Typed extends FieldValues, Read> {
   blank: Typed;
   /** The field that each of the server's refusals is about. */
   blame?: Partial<Record<ErrorCode, Path<Typed>>>;
+  /** Said when no answer came, if a repeat of what did arrive would be refused. */
+  unanswered?: string;
   send(values: Read): Promise<Result<unknown> | void>;
+}
+
+/** The server may have acted all the same. */
+export function isUnanswered({code}: ApiError): boolean {
+  return code === 'offline' || code === 'timeout';
 }
 
 /** A form checked by core's schema, then by the server. Typed text stays. */
 export function useServerForm<
   Typed extends FieldValues,
   Read extends FieldValues,
->({schema, blank, blame, send}: Options<Typed, Read>) {
+>({schema, blank, blame, unanswered, send}: Options<Typed, Read>) {
   const form = useForm<Typed, unknown, Read>({
     resolver: zodResolver(schema),
     defaultValues: blank as DefaultValues<Typed>,
@@ -39,7 +46,9 @@ export function useServerForm<
       form.setError(name, {message: codes[name]}, {shouldFocus: at === 0}),
     );
     if (wrong.length === 0 && error.code !== 'superseded') {
-      form.setError('root', {message: problemText(error)});
+      form.setError('root', {
+        message: (isUnanswered(error) && unanswered) || problemText(error),
+      });
     }
   }
 

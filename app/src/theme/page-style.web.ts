@@ -1,5 +1,6 @@
 import type {Theme} from './theme';
-import {size} from './tokens';
+import {size, space} from './tokens';
+import {fontFamily} from './typography';
 
 const sheet = document.head.appendChild(document.createElement('style'));
 
@@ -12,8 +13,16 @@ export function stylePage({colors, dark}: Theme, language: string): void {
     * { scrollbar-width: thin; }
     :focus-visible {
       outline: ${size.indicator}px solid ${colors.focus};
-      outline-offset: -${size.ring}px;
+      outline-offset: -${size.indicator}px;
+      box-shadow: inset 0 0 0 ${size.indicator + size.ring}px ${colors.card};
     }
-    input:focus-visible, textarea:focus-visible { outline: none; }
+    :is(input, textarea, h1):focus-visible { outline: none; box-shadow: none; }
+    [data-skip] {
+      position: absolute; right: 0; bottom: 0; z-index: 1;
+      padding: ${space.lg}px; border-radius: inherit;
+      font: 0.875rem ${fontFamily.semibold};
+      color: ${colors.onPrimary}; background: ${colors.primary};
+    }
+    [data-skip]:not(:focus) { opacity: 0; pointer-events: none; }
   `;
 }

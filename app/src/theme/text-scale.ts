@@ -16,6 +16,10 @@ export function capText(_base: TextStyle, _multiplier: number): TextStyle {
 }
 
 /** Props that shrink a text until it fits on one line. */
-export function oneLine(_base: TextStyle, _text: string): TextProps {
+export function oneLine(
+  _base: TextStyle,
+  _text: string,
+  _growth?: number,
+): TextProps {
   return {numberOfLines: 1, adjustsFontSizeToFit: true};
 }

@@ -1,11 +1,10 @@
 import type {TextProps, TextStyle} from 'react-native';
-import {size} from './tokens';
+import {BROWSER_FONT_SIZE, size} from './tokens';
 
-const BROWSER_FONT_SIZE = 16;
 /** Of a bold tabular digit, in ems. */
 const CHARACTER_WIDTH = 0.58;
-/** The most that paddings and a check box take from a line. */
-const LINE_MARGINS = 104;
+/** The most that paddings and a button take from a line. */
+const LINE_MARGINS = 88;
 
 /** React Native's types know only numbers. */
 const css = (length: string): number => length as unknown as number;
@@ -25,8 +24,13 @@ export function capText(base: TextStyle, multiplier: number): TextStyle {
   return {fontSize: cap(base.fontSize), lineHeight: cap(base.lineHeight)};
 }
 
-export function oneLine(base: TextStyle, text: string): TextProps {
+export function oneLine(
+  base: TextStyle,
+  text: string,
+  growth?: number,
+): TextProps {
+  const {fontSize} = growth ? capText(base, growth) : base;
   const line = `(min(100vw, ${size.column}px) - ${LINE_MARGINS}px)`;
   const fitting = `${line} / ${text.length * CHARACTER_WIDTH}`;
-  return {style: {fontSize: css(`min(${base.fontSize}, ${fitting})`)}};
+  return {style: {fontSize: css(`min(${fontSize}, ${fitting})`)}};
 }

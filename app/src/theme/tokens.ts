@@ -27,6 +27,8 @@ export const size = {
   /** The narrowest that a block of text gets before its neighbour wraps. */
   textBlock: 112,
   donut: 136,
+  /** Leaves the next pill of a strip in sight on the narrowest phone. */
+  pillText: 200,
   qr: 240,
   /** The app's width on a desktop. */
   column: 440,
@@ -36,6 +38,16 @@ export const motion = {press: 100, transition: 220, pressScale: 0.97} as const;
 
 /** How far text grows in a pinned bar, which must leave room for the body. */
 export const BAR_TEXT_SCALE = 1.3;
+
+/** Headings grow to this size and no further, so that a long word still fits. */
+export const LARGEST_HEADING = 30;
+
+export const BROWSER_FONT_SIZE = 16;
+
+/** True when the text is so large that a line holds about twenty letters. */
+export function isCramped(screenWidth: number, textScale: number): boolean {
+  return Math.min(screenWidth, size.column) / textScale <= 260;
+}
 
 export const opacity = {disabled: 0.45, faint: 0.6} as const;
 

@@ -1,5 +1,6 @@
 import type {TextStyle} from 'react-native';
 import {textLength} from './text-scale';
+import {LARGEST_HEADING} from './tokens';
 
 export const fontFamily = {
   regular: 'Inter-Regular',
@@ -36,3 +37,11 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The most that each heading grows. Other text follows the citizen's size. */
+export const GROWTH: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: LARGEST_HEADING / 22,
+  heading: LARGEST_HEADING / 20,
+  subheading: LARGEST_HEADING / 17,
+};

@@ -1,7 +1,7 @@
 import {formatCents} from '@guiche/core/money/cents';
 import type {ReactElement} from 'react';
 import {oneLine} from '@/theme/text-scale';
-import {typography} from '@/theme/typography';
+import {GROWTH, typography} from '@/theme/typography';
 import {type Props as TextProps, Text} from './Text';
 
 /** Shrinks rather than wraps: digits split across lines read as another sum. */
@@ -12,7 +12,7 @@ export function Amount({
   ...rest
 }: TextProps & {cents: number}): ReactElement {
   const text = formatCents(cents);
-  const fit = oneLine(typography[variant], text);
+  const fit = oneLine(typography[variant], text, GROWTH[variant]);
   return (
     <Text
       variant={variant}

@@ -38,7 +38,7 @@ export function Button({
   spokenLabel = label,
   ...rest
 }: Props): ReactElement {
-  const {colors} = useTheme();
+  const {colors, cramped} = useTheme();
   const [fill, tone, border = fill]: Look = rest.disabled
     ? DISABLED
     : LOOKS[variant];
@@ -53,7 +53,7 @@ export function Button({
       {rest.busy ? (
         <Spinner tone={tone} />
       ) : (
-        icon && <Icon name={icon} tone={tone} />
+        icon && !cramped && <Icon name={icon} tone={tone} />
       )}
       <Text variant="strong" tone={tone} center>
         {label}

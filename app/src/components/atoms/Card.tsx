@@ -25,7 +25,7 @@ export function Card({flush, gap, style, ...rest}: Props): ReactElement {
   );
 }
 
-export const useCardStyles = makeStyles(({colors}) => ({
+export const useCardStyles = makeStyles(({colors, inset}) => ({
   card: {
     backgroundColor: colors.card,
     borderRadius: radius.card,
@@ -33,6 +33,6 @@ export const useCardStyles = makeStyles(({colors}) => ({
     borderColor: colors.hairline,
     boxShadow: shadows.card,
   },
-  padded: {padding: space.lg, gap: space.md},
+  padded: {padding: inset, gap: space.md},
   flush: {overflow: 'hidden'},
 }));

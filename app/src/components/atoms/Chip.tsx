@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {IconName} from '@/theme/icons';
 import {makeStyles} from '@/theme/theme';
-import {radius, size, space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, radius, size, space} from '@/theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -48,7 +48,10 @@ export function Chip({
           selected && (onNavy ? styles.selectedOnNavy : styles.selected),
         ]}>
         {leading && <Icon name={leading} tone={tone} size={size.iconSmall} />}
-        <Text variant="smallStrong" tone={tone}>
+        <Text
+          variant="smallStrong"
+          tone={tone}
+          maxFontSizeMultiplier={onNavy ? BAR_TEXT_SCALE : undefined}>
           {label}
         </Text>
         {opens && <Icon name="expand-more" tone={tone} size={size.iconSmall} />}

@@ -31,12 +31,17 @@ export function Banner({
   icon = LOOKS[tone].icon,
   action,
 }: Props): ReactElement {
-  const {colors} = useTheme();
+  const {colors, cramped} = useTheme();
   const {color} = LOOKS[tone];
   return (
-    <View style={[styles.banner, {backgroundColor: colors[`${color}Tint`]}]}>
+    <View
+      style={[
+        styles.banner,
+        !cramped && styles.row,
+        {backgroundColor: colors[`${color}Tint`]},
+      ]}>
       <Icon name={icon} tone={color} />
-      <Stack grow gap="sm" justify="center">
+      <Stack grow={!cramped} gap="sm" justify="center">
         <Stack
           accessible
           gap="xs"
@@ -53,9 +58,10 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    gap: space.md,
+    columnGap: space.md,
+    rowGap: space.xs,
     padding: space.md,
     borderRadius: radius.field,
   },
+  row: {flexDirection: 'row'},
 });

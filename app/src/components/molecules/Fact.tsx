@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import type {ColorName} from '@/theme/palette';
+import {space} from '@/theme/tokens';
 import {Stack} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
 
@@ -12,7 +14,13 @@ interface Props {
 
 export function Fact({label, value, strong, tone}: Props): ReactElement {
   return (
-    <Stack accessible row wrap gap="sm" justify="space-between">
+    <Stack
+      accessible
+      row
+      wrap
+      gap="none"
+      justify="space-between"
+      style={styles.fact}>
       <Text
         variant={strong ? 'strong' : 'small'}
         tone={strong ? 'text' : 'secondary'}>
@@ -24,3 +32,5 @@ export function Fact({label, value, strong, tone}: Props): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({fact: {columnGap: space.lg}});

@@ -42,7 +42,7 @@ export function Field({
   ...input
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, cramped} = useTheme();
   const styles = useStyles();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
@@ -57,7 +57,7 @@ export function Field({
           !!error && styles.wrong,
           focused && styles.focused,
         ]}>
-        {icon && <Icon name={icon} />}
+        {icon && !cramped && <Icon name={icon} />}
         <TextInput
           aria-label={label}
           aria-invalid={!!error}

@@ -3,15 +3,22 @@ import {View} from 'react-native';
 import {makeStyles} from '@/theme/theme';
 import {size, space} from '@/theme/tokens';
 
+/** Where SkipToFooter leads, in a browser. */
+const MARK = {dataSet: {footer: true}};
+
 /** The bar pinned under a screen's scrolling body. */
 export function Footer({children}: {children: ReactNode}): ReactElement {
-  return <View style={useStyles().footer}>{children}</View>;
+  return (
+    <View {...MARK} style={useStyles().footer}>
+      {children}
+    </View>
+  );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, gutter}) => ({
   footer: {
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: gutter,
     paddingVertical: space.md,
     borderTopWidth: size.hairline,
     borderColor: colors.hairline,

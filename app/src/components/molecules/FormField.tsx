@@ -11,11 +11,14 @@ import {Field, type Props as FieldProps} from './Field';
 interface Props<Values extends FieldValues, Output> extends FieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Rewrites the text on leaving the field, when it cannot fight the cursor. */
+  tidy?: (text: string) => string;
 }
 
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
+  tidy,
   ...rest
 }: Props<Values, Output>): ReactElement {
   const {field, fieldState} = useController({control, name});
@@ -25,7 +28,10 @@ export function FormField<Values extends FieldValues, Output>({
       ref={field.ref}
       value={field.value ?? ''}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onBlur={() => {
+        if (tidy && field.value) field.onChange(tidy(field.value));
+        field.onBlur();
+      }}
       error={code && fieldText(code)}
       {...rest}
     />

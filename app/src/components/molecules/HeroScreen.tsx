@@ -7,6 +7,7 @@ import {Mark} from '../atoms/Mark';
 import {Text} from '../atoms/Text';
 import {BackButton} from './BackButton';
 import {Page} from './Page';
+import {useScreenFocus} from './screen-focus';
 
 interface Props {
   title: string;
@@ -24,7 +25,7 @@ export function HeroScreen({
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
-    <View style={styles.screen}>
+    <View ref={useScreenFocus()} style={styles.screen}>
       <Page contentStyle={styles.content}>
         <View style={styles.hero}>
           {!!back && (
@@ -53,20 +54,21 @@ export function HeroScreen({
   );
 }
 
-const useStyles = makeStyles(({colors, dark}) => ({
+const useStyles = makeStyles(({colors, dark, cramped}) => ({
   screen: {flex: 1, backgroundColor: colors.navy},
   content: {flexGrow: 1},
   hero: {
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: cramped ? space.sm : space.xl,
     paddingVertical: space.xxl,
   },
   back: {position: 'absolute', top: space.xs, left: space.xs},
   sheet: {
     flexGrow: 1,
     gap: space.lg,
-    padding: space.xl,
+    paddingTop: space.xl,
+    paddingHorizontal: cramped ? space.sm : space.xl,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: dark ? colors.page : colors.card,

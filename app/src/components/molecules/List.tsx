@@ -6,7 +6,8 @@ import {
   useRef,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList} from 'react-native';
+import {makeStyles} from '@/theme/theme';
 import {space} from '@/theme/tokens';
 import {Stack} from '../atoms/Stack';
 import {Banner} from './Banner';
@@ -35,6 +36,7 @@ const idOf = (item: unknown): string => (item as {id: string}).id;
 export function List<Item>(props: Props<Item>): ReactElement {
   const {items, renderItem, keyOf = idOf, error, onRetry, header} = props;
   const {t} = useTranslation();
+  const styles = useStyles();
   const retry = onRetry && {label: t('retry'), onPress: onRetry};
   const list = useRef<FlatList<Item>>(null);
   const scrolled = useRef(false);
@@ -87,6 +89,11 @@ export function List<Item>(props: Props<Item>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  content: {padding: space.lg, paddingTop: space.md, gap: space.sm},
-});
+const useStyles = makeStyles(({gutter}) => ({
+  content: {
+    paddingHorizontal: gutter,
+    paddingTop: space.md,
+    paddingBottom: space.lg,
+    gap: space.sm,
+  },
+}));

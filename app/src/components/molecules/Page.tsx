@@ -1,10 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  Platform,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import {Platform, type StyleProp, type ViewStyle} from 'react-native';
+import {makeStyles} from '@/theme/theme';
 import {size, space} from '@/theme/tokens';
 import {KeyboardAwareScrollView} from './keyboard';
 import {type Refreshable, useRefreshControl} from './refresh-control';
@@ -16,6 +12,7 @@ interface Props extends Refreshable {
 }
 
 export function Page(props: Props): ReactElement {
+  const styles = useStyles();
   return (
     <KeyboardAwareScrollView
       // Arrow keys scroll only what can take the focus.
@@ -29,6 +26,6 @@ export function Page(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  content: {padding: space.lg, paddingBottom: space.xl, gap: space.lg},
-});
+const useStyles = makeStyles(({gutter}) => ({
+  content: {padding: gutter, paddingBottom: space.xl, gap: space.lg},
+}));

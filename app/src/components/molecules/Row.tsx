@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '@/theme/icons';
 import {scaled} from '@/theme/text-scale';
+import {useTheme} from '@/theme/theme';
 import {size, space} from '@/theme/tokens';
 import {fontFamily} from '@/theme/typography';
 import {Icon} from '../atoms/Icon';
@@ -43,12 +44,15 @@ export function Row({
   children,
   ...state
 }: Props): ReactElement {
+  const {cramped} = useTheme();
   const weight = bold ? styles.bold : styles.regular;
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={danger ? 'overdue' : undefined} />}
-      <View style={styles.middle}>
-        <View style={styles.texts}>
+      {icon && !cramped && (
+        <IconTile name={icon} tone={danger ? 'overdue' : undefined} />
+      )}
+      <View style={[styles.middle, cramped && styles.natural]}>
+        <View style={[styles.texts, cramped && styles.natural]}>
           <Text
             variant="strong"
             tone={danger ? 'overdue' : 'text'}
@@ -67,17 +71,18 @@ export function Row({
         </View>
         {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {accessory ?? (onPress && <Icon name="chevron-right" />)}
+      {accessory ?? (onPress && !cramped && <Icon name="chevron-right" />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const style = [styles.row, cramped && styles.tight];
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
       {...state}
       label={label}
       onPress={onPress}
       feedback="tint"
-      style={styles.row}>
+      style={style}>
       {content}
     </Touchable>
   );
@@ -92,8 +97,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  // A long text takes the whole line, and its check box moves above it.
+  tight: {
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+  },
   middle: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -105,6 +119,7 @@ const styles = StyleSheet.create({
     flexBasis: scaled(size.textBlock),
     gap: space.xs,
   },
+  natural: {flexBasis: 'auto'},
   trailing: {maxWidth: '100%'},
   bold: {fontFamily: fontFamily.bold},
   regular: {fontFamily: fontFamily.regular},

@@ -8,6 +8,7 @@ import {BackButton} from './BackButton';
 import {Footer} from './Footer';
 import {Page} from './Page';
 import type {Refreshable} from './refresh-control';
+import {useScreenFocus} from './screen-focus';
 
 interface Props extends Refreshable {
   title: string;
@@ -34,7 +35,7 @@ export function Screen({
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
-    <View style={styles.screen}>
+    <View ref={useScreenFocus()} style={styles.screen}>
       <View style={styles.header}>
         <BackButton onPress={onBack} />
         <Text

@@ -10,7 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '@/theme/reduced-motion';
 import {makeStyles} from '@/theme/theme';
-import {radius, size, space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, radius, size, space} from '@/theme/tokens';
 import {IconButton} from '../atoms/IconButton';
 import {Stack} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
@@ -49,8 +49,11 @@ function OpenSheet({
           onResponderRelease={onClose}
         />
         <View style={[styles.sheet, {paddingBottom: bottom}]}>
-          <Stack row justify="space-between" style={styles.header}>
-            <Text variant="heading" heading={1}>
+          <Stack row gap="none" justify="space-between" style={styles.header}>
+            <Text
+              variant="heading"
+              heading={1}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
@@ -66,7 +69,7 @@ function OpenSheet({
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, gutter}) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
@@ -81,6 +84,15 @@ const useStyles = makeStyles(({colors}) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  header: {paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm},
-  body: {padding: space.lg, paddingTop: space.sm, gap: space.lg},
+  header: {
+    paddingTop: space.md,
+    paddingLeft: gutter,
+    paddingRight: gutter - space.sm,
+  },
+  body: {
+    paddingHorizontal: gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    gap: space.lg,
+  },
 }));

@@ -13,7 +13,8 @@ import {
   ReducedMotionContext,
   useSystemReducedMotion,
 } from '@/theme/reduced-motion';
-import {darkTheme, lightTheme, makeStyles, ThemeContext} from '@/theme/theme';
+import {useCramped} from '@/theme/text-room';
+import {makeStyles, ThemeContext, themeFor} from '@/theme/theme';
 import {size} from '@/theme/tokens';
 import {KeyboardProvider} from '../molecules/keyboard';
 import {ToastHost} from '../molecules/ToastHost';
@@ -36,7 +37,7 @@ function Column({children}: {children: ReactNode}): ReactElement {
 }
 
 export function AppFrame({onError, children}: Props): ReactElement {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const theme = themeFor(useColorScheme() === 'dark', useCramped());
   const {language} = useTranslation().i18n;
   const [fontsLoaded, fontError] = useFonts(fonts);
   const ready = fontsLoaded || fontError !== null;

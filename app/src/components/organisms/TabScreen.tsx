@@ -10,6 +10,7 @@ import {Text} from '../atoms/Text';
 import {Footer} from '../molecules/Footer';
 import {Page} from '../molecules/Page';
 import type {Refreshable} from '../molecules/refresh-control';
+import {useScreenFocus} from '../molecules/screen-focus';
 
 interface Props extends Refreshable {
   title: string;
@@ -67,7 +68,7 @@ export function TabScreen({
     </View>
   );
   return (
-    <View style={styles.screen}>
+    <View ref={useScreenFocus()} style={styles.screen}>
       {scroll ? (
         <Page {...refresh} contentStyle={styles.content}>
           {top}
@@ -84,7 +85,7 @@ export function TabScreen({
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, gutter}) => ({
   screen: {flex: 1, backgroundColor: colors.page},
   header: {
     gap: space.sm,
@@ -96,5 +97,5 @@ const useStyles = makeStyles(({colors}) => ({
   },
   settings: {marginRight: -space.sm},
   content: {paddingBottom: space.sm},
-  body: {padding: space.lg, gap: space.xl},
+  body: {paddingVertical: space.lg, paddingHorizontal: gutter, gap: space.xl},
 }));

@@ -22,6 +22,7 @@ export function RecoverAccountScreen(): ReactElement {
     schema: recoverAccount.body,
     blank: {municipalityId: '', code: '', ...BLANK_PERSON},
     blame: {invalid_code: 'code', municipality_unavailable: 'municipalityId'},
+    unanswered: t('unanswered'),
     async send(body) {
       if (!(await erasing.ask())) return;
       return dispatch(enter(account => account.recover(body)));

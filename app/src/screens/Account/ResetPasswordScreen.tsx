@@ -55,6 +55,7 @@ function ChoosePassword({cpf, onMustSignIn}: ChooseProps): ReactElement {
     schema: resetPassword.body.omit({cpf: true}),
     blank: {code: '', password: ''},
     blame: {invalid_code: 'code'},
+    unanswered: t('unanswered'),
     async send({code, password}) {
       const reset = await account.resetPassword({cpf, code, password});
       if (!reset.ok) return reset;

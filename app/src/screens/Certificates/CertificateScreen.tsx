@@ -14,6 +14,7 @@ import {useAppSelector} from '@/hooks/store';
 import type {ScreenProps} from '@/navigation/types';
 import {selectRecord} from '@/store/records/selectors';
 import {BlockingDebts} from './BlockingDebts';
+import {STATE_TONES} from './CertificateCard';
 
 export function CertificateScreen({
   route,
@@ -45,10 +46,7 @@ function Summary({certificate}: {certificate: Certificate}): ReactElement {
   );
   return (
     <Card>
-      <Badge
-        tone={state === 'issued' ? 'paid' : 'overdue'}
-        label={t(`state.${state}`)}
-      />
+      <Badge tone={STATE_TONES[state]} label={t(`state.${state}`)} />
       {!!effect && (
         <Text variant="heading" heading={2}>
           {t(`effect.${effect}`)}

@@ -9,6 +9,7 @@ import {Fact} from '@/components/molecules/Fact';
 import {Screen} from '@/components/molecules/Screen';
 import {AwaitedAnswer} from '@/components/organisms/AwaitedAnswer';
 import {MissingRecord} from '@/components/organisms/MissingRecord';
+import {useCityLabel} from '@/components/organisms/use-city-label';
 import {useAnswer} from '@/hooks/answer';
 import {useCityInstant} from '@/hooks/city-instant';
 import {useFacade} from '@/hooks/services';
@@ -38,16 +39,19 @@ function Letter({message}: {message: Message}): ReactElement {
   // Opening has legal effect, so a screen that is out of sight must not do it.
   const inSight = useIsFocused();
   const {body, readAt, deemedServedOn} = message;
+  const city = useCityLabel(message.municipalityId);
+  const readInTime = !!readAt && readAt < (deemedServedOn ?? '');
   return (
     <>
       <Card>
         <Text variant="heading" heading={2}>
           {message.subject}
         </Text>
+        <Fact label={t('from')} value={city} />
         <Fact label={t('to')} value={message.taxpayer.name} />
         <Fact label={t('sentAt')} value={when(message.sentAt)} />
         {!!readAt && <Fact label={t('readAt')} value={when(readAt)} />}
-        {!!deemedServedOn && (
+        {!!deemedServedOn && !readInTime && (
           <Text variant="small" tone="secondary">
             {t('servedUnlessRead', {day: formatDay(deemedServedOn)})}
           </Text>

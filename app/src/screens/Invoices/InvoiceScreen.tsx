@@ -1,9 +1,10 @@
 import type {Invoice} from '@guiche/core/api/records';
 import {formatDay} from '@guiche/core/dates/day';
-import {formatCents} from '@guiche/core/money/cents';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Amount} from '@/components/atoms/Amount';
 import {Card} from '@/components/atoms/Card';
+import {Divider} from '@/components/atoms/Divider';
 import {Fact} from '@/components/molecules/Fact';
 import {Screen} from '@/components/molecules/Screen';
 import {MissingRecord} from '@/components/organisms/MissingRecord';
@@ -31,14 +32,11 @@ export function InvoiceScreen({route}: ScreenProps<'Invoice'>): ReactElement {
   return (
     <Screen title={t('number', {number: invoice.number})}>
       <Card>
+        <Amount variant="display" cents={invoice.amountCents} />
+        <Divider />
         <Fact label={t('issuedAt')} value={formatDay(invoice.issuedAt)} />
         <Fact label={t('issuer')} value={invoice.issuerName} />
         <Fact label={t('taker')} value={invoice.takerName} />
-        <Fact
-          strong
-          label={t('amount')}
-          value={formatCents(invoice.amountCents)}
-        />
       </Card>
       <RecordPdf document="invoicePdf" record={invoice} />
     </Screen>

@@ -22,7 +22,7 @@ import {RefusalSheet} from './components/RefusalSheet';
 import {useLinkCity} from './use-link-city';
 
 const TONES = {
-  linked: 'pending',
+  linked: 'canceled',
   available: 'paid',
   unavailable: 'canceled',
 } as const;

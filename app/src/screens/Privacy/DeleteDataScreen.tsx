@@ -10,8 +10,9 @@ import {Row} from '@/components/molecules/Row';
 import {RowGroup} from '@/components/molecules/RowGroup';
 import {Screen} from '@/components/molecules/Screen';
 import {Section} from '@/components/molecules/Section';
+import {showToast} from '@/components/molecules/toast';
 import {useQuestion} from '@/hooks/question';
-import {useServerForm} from '@/hooks/server-form';
+import {isUnanswered, useServerForm} from '@/hooks/server-form';
 import {useFacade} from '@/hooks/services';
 import {useAppDispatch} from '@/hooks/store';
 import {AccountField} from '@/screens/Account/components/AccountField';
@@ -39,7 +40,12 @@ function DeletionForm(): ReactElement {
     async send(body) {
       if (!(await erasing.ask())) return;
       const answer = await account.requestDeletion(body);
-      if (!answer.ok) return answer;
+      if (!answer.ok) {
+        // A toast outlives this screen, which closes if the request did arrive.
+        if (isUnanswered(answer.error))
+          showToast(t('deletion.unanswered'), 'error');
+        return answer;
+      }
       // A new device id, so that nothing ties a later account to this one.
       const next = {receipt: answer.value, deviceId: newUuid()};
       await dispatch(wipe({phase: 'deleted', ...next}));

@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Badge} from '@/components/atoms/Badge';
 import {RowCard} from '@/components/molecules/RowCard';
 import {RecordList} from '@/components/organisms/RecordList';
+import {spoken} from '@/i18n/format';
 
 export function ProcessList({
   municipalityId,
@@ -21,9 +23,10 @@ export function ProcessList({
           icon="account-tree"
           title={item.subject}
           subtitle={item.number}
-          detail={item.step}
-          onPress={() => navigation.navigate('Process', {processId: item.id})}
-        />
+          label={spoken(item.subject, item.number, item.step)}
+          onPress={() => navigation.navigate('Process', {processId: item.id})}>
+          <Badge tone="canceled" label={item.step} />
+        </RowCard>
       )}
     />
   );

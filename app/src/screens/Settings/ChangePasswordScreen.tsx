@@ -19,6 +19,7 @@ export function ChangePasswordScreen(): ReactElement {
     schema: changePassword.body,
     blank: {currentPassword: '', password: ''},
     blame: {wrong_password: 'currentPassword'},
+    unanswered: t('password.unanswered'),
     async send(body) {
       const answer = await account.changePassword(body);
       if (!answer.ok) return answer;

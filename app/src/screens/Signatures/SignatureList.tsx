@@ -6,7 +6,9 @@ import {useTranslation} from 'react-i18next';
 import {RowCard} from '@/components/molecules/RowCard';
 import {RecordList} from '@/components/organisms/RecordList';
 import {useAppSelector} from '@/hooks/store';
+import {spoken} from '@/i18n/format';
 import {selectNow} from '@/store/clock/selectors';
+import {StateBadge} from './StateBadge';
 
 export function SignatureList({
   municipalityId,
@@ -41,11 +43,16 @@ export function SignatureList({
           title={item.title}
           subtitle={item.taxpayer.name}
           bold={item.state === 'pending'}
-          detail={t(`state.${item.state}`)}
+          label={spoken(
+            item.title,
+            item.taxpayer.name,
+            t(`state.${item.state}`),
+          )}
           onPress={() =>
             navigation.navigate('Signature', {signatureId: item.id})
-          }
-        />
+          }>
+          <StateBadge state={item.state} />
+        </RowCard>
       )}
     />
   );

@@ -3,7 +3,6 @@ import type {FileContent} from '@guiche/core/contract/route';
 import {signatureStateAt} from '@guiche/core/records/signature-state';
 import {useState, useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge} from '@/components/atoms/Badge';
 import {Card} from '@/components/atoms/Card';
 import {Text} from '@/components/atoms/Text';
 import {Fact} from '@/components/molecules/Fact';
@@ -19,13 +18,7 @@ import {papersFacade} from '@/services/facades/papers';
 import {selectNow} from '@/store/clock/selectors';
 import {selectRecord} from '@/store/records/selectors';
 import {Decision} from './Decision';
-
-const TONES = {
-  pending: 'pending',
-  signed: 'paid',
-  declined: 'canceled',
-  expired: 'overdue',
-} as const;
+import {StateBadge} from './StateBadge';
 
 export function SignatureScreen({
   route,
@@ -65,7 +58,7 @@ function SignatureDetail({request}: {request: SignatureRequest}): ReactElement {
         <Text variant="heading" heading={2}>
           {request.title}
         </Text>
-        <Badge tone={TONES[state]} label={t(`state.${state}`)} />
+        <StateBadge state={state} />
         <Fact label={t('taxpayer')} value={request.taxpayer.name} />
         {actedAt ? (
           <Fact

@@ -3,6 +3,8 @@ import type {pt} from './pt';
 
 export const en: Translation<typeof pt> = {
   privacy: 'How we look after your data',
+  unanswered:
+    'No answer came. Try again. If the code is refused, your request did arrive: sign in with the new password.',
   field: {
     cpf: 'CPF',
     name: 'Full name',

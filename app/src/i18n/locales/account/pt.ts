@@ -1,5 +1,7 @@
 export const pt = {
   privacy: 'Como cuidamos dos seus dados',
+  unanswered:
+    'Ficamos sem resposta. Tente de novo. Se o código for recusado, o pedido já tinha chegado: entre com a nova senha.',
   field: {
     cpf: 'CPF',
     name: 'Nome completo',

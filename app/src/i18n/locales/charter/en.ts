@@ -49,7 +49,7 @@ export const en: Translation<typeof pt> = {
     hint: 'Check the name, or try again later.',
   },
   search: 'Search for a service',
-  searchHint: 'In Portuguese, such as IPTU',
+  searchHint: 'In Portuguese',
   indexing: 'Getting the search ready; more results may appear.',
   count_one: '1 service',
   count_other: '{{count}} services',

@@ -13,7 +13,7 @@ export const pt = {
     hint: 'Confira o nome, ou tente de novo mais tarde.',
   },
   search: 'Buscar serviço',
-  searchHint: 'Ex.: 2ª via do IPTU',
+  searchHint: 'Ex.: IPTU, vacina',
   indexing: 'Preparando a busca; mais resultados podem aparecer.',
   count_one: '1 serviço',
   count_other: '{{count}} serviços',

@@ -45,9 +45,9 @@ export const en: Translation<typeof pt> = {
     title: 'Confirm that it is you',
     sent: 'We sent a code to the e-mail that {{city}} holds for you.',
     notSent: 'To protect your data, {{city}} asks for an access code.',
-    ways: 'It is printed on your carnê, or you can ask for it at the counter.',
+    ways: 'It is printed on your tax booklet (carnê), or you can ask for it at the counter.',
     otherWays:
-      'No longer use that e-mail? Type the code printed on your carnê, or ask for one at the counter.',
+      'No longer use that e-mail? Type the code printed on your tax booklet (carnê), or ask for one at the counter.',
     code: 'Code',
     confirm: 'Confirm and link',
     resend: 'Send another code',

@@ -49,6 +49,7 @@ export const en: Translation<typeof pt> = {
   },
   selection: {
     select: 'Select {{debt}}',
+    skip: 'Go to Issue slip',
     addAll: 'Select all',
     removeAll: 'Deselect',
     clear: 'Clear selection',

@@ -46,6 +46,7 @@ export const pt = {
   },
   selection: {
     select: 'Selecionar {{debt}}',
+    skip: 'Ir para Emitir guia',
     addAll: 'Marcar todos',
     removeAll: 'Desmarcar',
     clear: 'Limpar seleção',

@@ -13,8 +13,8 @@ export const en: Translation<typeof pt> = {
   cities: 'Your cities',
   allCities: 'See all',
   summary: 'Your debts at a glance',
-  chart_one: 'Chart of 1 debt by status',
-  chart_other: 'Chart of {{count}} debts by status',
+  chart_one: 'Chart of 1 debt, by amount: {{shares}}',
+  chart_other: 'Chart of {{count}} debts, by amount: {{shares}}',
   debts_one: 'debt',
   debts_other: 'debts',
   counters: {

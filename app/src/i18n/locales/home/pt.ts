@@ -10,8 +10,8 @@ export const pt = {
   cities: 'Suas cidades',
   allCities: 'Ver todas',
   summary: 'Resumo dos débitos',
-  chart_one: 'Gráfico de 1 débito por situação',
-  chart_other: 'Gráfico de {{count}} débitos por situação',
+  chart_one: 'Gráfico de 1 débito, por valor: {{shares}}',
+  chart_other: 'Gráfico de {{count}} débitos, por valor: {{shares}}',
   debts_one: 'débito',
   debts_other: 'débitos',
   counters: {

@@ -10,6 +10,5 @@ export const en: Translation<typeof pt> = {
   older: 'Show older invoices',
   issuedAt: 'Issued on',
   issuer: 'Issuer',
-  taker: 'Taker',
-  amount: 'Amount',
+  taker: 'Customer',
 };

@@ -8,5 +8,4 @@ export const pt = {
   issuedAt: 'Emissão',
   issuer: 'Prestador',
   taker: 'Tomador',
-  amount: 'Valor',
 } as const;

@@ -8,6 +8,7 @@ export const en: Translation<typeof pt> = {
   read: 'Read',
   unread: 'Unread',
   one: 'Message',
+  from: 'City hall',
   to: 'To',
   sentAt: 'Sent on',
   readAt: 'Read on',

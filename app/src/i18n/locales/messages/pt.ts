@@ -5,6 +5,7 @@ export const pt = {
   read: 'Lida',
   unread: 'Não lida',
   one: 'Mensagem',
+  from: 'Prefeitura',
   to: 'Para',
   sentAt: 'Enviada em',
   readAt: 'Lida em',

@@ -27,7 +27,7 @@ export const en: Translation<typeof pt> = {
       until: 'For six months, or longer if an authority orders it.',
     },
     protocol: {
-      what: 'Deletion protocol',
+      what: 'Deletion reference',
       why: 'Only dates and a random number, to prove that we met the request.',
       until: 'With no time limit.',
     },
@@ -70,12 +70,14 @@ export const en: Translation<typeof pt> = {
     },
     weKeep: {
       title: 'What stays with us',
-      text: "The request's protocol and, for six months, the access records that the law requires.",
+      text: "The request's reference number and, for six months, the access records that the law requires.",
     },
     stillOwed: {
       title: 'Debts and deadlines go on',
       text: "Debts remain owed, and deadlines on official messages keep running. You stop getting Guichê's alerts.",
     },
+    unanswered:
+      'No answer came. If the request arrived, we will e-mail its reference number.',
     prove: 'Confirm that it is you',
     action: 'Delete my data',
     confirmTitle: 'Delete your account and data?',
@@ -86,9 +88,9 @@ export const en: Translation<typeof pt> = {
   receipt: {
     title: 'Request received',
     subtitle: 'You are signed out, and your data has left this device.',
-    protocol: 'Protocol',
-    next: 'We sent the protocol to your e-mail. Another message will say when the erasure is done, in a few minutes.',
-    copy: 'Copy protocol',
+    protocol: 'Reference number',
+    next: 'We sent this number to your e-mail. Another message will say when the erasure is done, in a few minutes.',
+    copy: 'Copy the number',
     done: 'Done',
   },
 };

@@ -73,6 +73,8 @@ export const pt = {
       title: 'Débitos e prazos continuam',
       text: 'Os débitos continuam devidos e os prazos das mensagens oficiais continuam correndo. Você deixa de receber os avisos do Guichê.',
     },
+    unanswered:
+      'Ficamos sem resposta. Se o pedido chegou, o protocolo vai para o seu e-mail.',
     prove: 'Confirme que é você',
     action: 'Excluir meus dados',
     confirmTitle: 'Excluir sua conta e seus dados?',

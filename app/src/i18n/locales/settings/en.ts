@@ -30,6 +30,8 @@ export const en: Translation<typeof pt> = {
   password: {
     title: 'Change password',
     intro: 'You stay signed in on this device, and get a notice by e-mail.',
+    unanswered:
+      'No answer came. Try again. If the current password is refused, the new one is already in use.',
     current: 'Current password',
     action: 'Save new password',
     done: 'Password changed.',

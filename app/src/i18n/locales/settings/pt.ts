@@ -28,6 +28,8 @@ export const pt = {
     title: 'Trocar senha',
     intro:
       'Você continua conectado neste aparelho e recebe um aviso por e-mail.',
+    unanswered:
+      'Ficamos sem resposta. Tente de novo. Se a senha atual for recusada, a nova já está valendo.',
     current: 'Senha atual',
     action: 'Salvar nova senha',
     done: 'Senha alterada.',

@@ -47,10 +47,10 @@ export const en: Translation<typeof pt> = {
   },
   line: {
     title: 'Barcode',
-    label: 'Typed line: {{digits}}',
+    label: 'Barcode number: {{digits}}',
     bars: "This slip's barcode",
-    copy: 'Copy typed line',
-    copied: 'Line copied',
+    copy: 'Copy barcode number',
+    copied: 'Number copied',
   },
   document: {
     slip: 'Slip as PDF',

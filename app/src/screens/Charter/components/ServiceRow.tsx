@@ -9,7 +9,7 @@ import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Touchable} from '@/components/atoms/Touchable';
 import {dotted, spoken} from '@/i18n/format';
-import {makeStyles} from '@/theme/theme';
+import {makeStyles, useTheme} from '@/theme/theme';
 import {space} from '@/theme/tokens';
 import {fontFamily} from '@/theme/typography';
 
@@ -37,6 +37,7 @@ export const ServiceRow = memo(function ServiceRow({
   onOpen,
 }: Props): ReactElement {
   const styles = useStyles();
+  const {cramped} = useTheme();
   const {id, title, category, department, deadline, free} = service;
   const facts = [
     category ?? department,
@@ -66,18 +67,18 @@ export const ServiceRow = memo(function ServiceRow({
             {dotted(...facts)}
           </Text>
         </Stack>
-        <Icon name="chevron-right" />
+        {!cramped && <Icon name="chevron-right" />}
       </Touchable>
     </Card>
   );
 }, looksTheSame);
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, inset}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: inset,
     paddingVertical: space.md,
   },
   plain: {fontFamily: fontFamily.regular},

@@ -1,7 +1,6 @@
 import type {Debt} from '@guiche/core/api/records';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
 import {Amount} from '@/components/atoms/Amount';
 import {Badge} from '@/components/atoms/Badge';
 import {Card} from '@/components/atoms/Card';
@@ -9,6 +8,7 @@ import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Touchable} from '@/components/atoms/Touchable';
 import {scaled} from '@/theme/text-scale';
+import {makeStyles} from '@/theme/theme';
 import {size, space} from '@/theme/tokens';
 import {useDebtFacts} from '../use-debt-facts';
 import {DebtCheckbox} from './DebtCheckbox';
@@ -16,6 +16,7 @@ import {DebtCheckbox} from './DebtCheckbox';
 export const DebtCard = memo(function DebtCard({debt}: {debt: Debt}) {
   const navigation = useNavigation();
   const {details, badge, label} = useDebtFacts(debt);
+  const styles = useStyles();
   const pending = debt.status === 'pending';
   return (
     <Card flush style={styles.card}>
@@ -43,8 +44,12 @@ export const DebtCard = memo(function DebtCard({debt}: {debt: Debt}) {
   );
 });
 
-const styles = StyleSheet.create({
-  card: {flexDirection: 'row'},
-  body: {flex: 1, gap: space.xs, padding: space.md},
-  title: {flexGrow: 1, flexBasis: scaled(size.textBlock)},
-});
+const useStyles = makeStyles(({cramped}) => ({
+  card: {flexDirection: cramped ? 'column' : 'row'},
+  body: {flex: cramped ? undefined : 1, gap: space.xs, padding: space.md},
+  title: {
+    flexGrow: 1,
+    flexBasis: scaled(size.textBlock),
+    marginRight: space.sm,
+  },
+}));

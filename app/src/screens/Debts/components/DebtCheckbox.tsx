@@ -11,8 +11,9 @@ import {
 import {useTranslation} from 'react-i18next';
 import {Icon} from '@/components/atoms/Icon';
 import {Touchable} from '@/components/atoms/Touchable';
+import {SkipToFooter} from '@/components/molecules/SkipToFooter';
 import {makeStyles} from '@/theme/theme';
-import {size} from '@/theme/tokens';
+import {size, space} from '@/theme/tokens';
 import {SelectionContext} from '../use-selection';
 
 interface Props {
@@ -31,18 +32,21 @@ const Box = memo(function Box(props: {
   const styles = useStyles();
   const unticked = blocked ? 'block' : 'check-box-outline-blank';
   return (
-    <Touchable
-      role="checkbox"
-      label={t('selection.select', {debt: label})}
-      checked={checked}
-      feedback="tint"
-      onPress={() => toggle.current()}
-      style={[styles.box, checked && styles.checked]}>
-      <Icon
-        name={checked ? 'check-box' : unticked}
-        tone={checked ? 'primary' : 'outline'}
-      />
-    </Touchable>
+    <>
+      <Touchable
+        role="checkbox"
+        label={t('selection.select', {debt: label})}
+        checked={checked}
+        feedback="tint"
+        onPress={() => toggle.current()}
+        style={[styles.box, checked && styles.checked]}>
+        <Icon
+          name={checked ? 'check-box' : unticked}
+          tone={checked ? 'primary' : 'outline'}
+        />
+      </Touchable>
+      {checked && <SkipToFooter label={t('selection.skip')} />}
+    </>
   );
 });
 
@@ -63,13 +67,21 @@ export function DebtCheckbox({debt, label}: Props): ReactElement | null {
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, cramped}) => ({
   box: {
-    width: size.touch,
-    alignItems: 'center',
     justifyContent: 'center',
-    borderRightWidth: size.hairline,
     borderColor: colors.hairline,
+    ...(cramped
+      ? {
+          height: size.touch,
+          paddingLeft: space.md,
+          borderBottomWidth: size.hairline,
+        }
+      : {
+          width: size.touch,
+          alignItems: 'center',
+          borderRightWidth: size.hairline,
+        }),
   },
   checked: {backgroundColor: colors.tile},
 }));

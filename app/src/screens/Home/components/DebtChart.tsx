@@ -27,7 +27,6 @@ const SLICES = [
 
 const loadDonut = () => import('./Donut').then(({Donut}) => Donut);
 
-/** The legend is the chart's text equivalent. */
 function LegendRow(props: {
   status: DebtStatus;
   color: string;
@@ -63,7 +62,7 @@ function Chart({
 }: {
   overview: Overview;
 }): ReactElement {
-  const {t} = useTranslation('home');
+  const {t} = useTranslation(['home', 'debts']);
   const {colors} = useTheme();
   const Donut = useDeferred(loadDonut);
   const slices = SLICES.map(({status, color}) => ({
@@ -71,12 +70,16 @@ function Chart({
     color: colors[color],
     value: totals[status].cents,
   }));
+  const shares = SLICES.map(
+    ({status}) =>
+      `${t(`debts:status.${status}`)} ${formatPercent(totals[status].tenths)}`,
+  ).join('; ');
   return (
     <Stack row wrap gap="lg" justify="center">
       <View
         accessible
         role="img"
-        aria-label={t('chart', {count})}
+        aria-label={t('chart', {count, shares})}
         style={styles.donut}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           {Donut && <Donut slices={slices} />}

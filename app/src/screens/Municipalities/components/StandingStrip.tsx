@@ -10,9 +10,8 @@ import {useAppSelector} from '@/hooks/store';
 import {spoken} from '@/i18n/format';
 import {useStanding} from '@/screens/Relationships/use-standing';
 import {selectRecords} from '@/store/records/selectors';
-import {scaled} from '@/theme/text-scale';
 import {makeStyles, useTheme} from '@/theme/theme';
-import {radius, size, space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, radius, size, space} from '@/theme/tokens';
 
 function Pill({relationship}: {relationship: Relationship}): ReactElement {
   const styles = useStyles();
@@ -28,10 +27,16 @@ function Pill({relationship}: {relationship: Relationship}): ReactElement {
       style={[styles.pill, {backgroundColor: colors[`${tone}Tint`]}]}>
       <Icon name={icon} tone={tone} />
       <Stack gap="none" style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <Text
+          variant="label"
+          numberOfLines={3}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {relationship.label}
         </Text>
-        <Text variant="label" tone={tone}>
+        <Text
+          variant="label"
+          tone={tone}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {label}
         </Text>
       </Stack>
@@ -81,5 +86,5 @@ const useStyles = makeStyles(({colors}) => ({
     paddingVertical: space.xs,
     borderRadius: radius.field,
   },
-  texts: {maxWidth: scaled(size.donut)},
+  texts: {maxWidth: size.pillText},
 }));

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {IconTile} from '@/components/atoms/IconTile';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
+import {useTheme} from '@/theme/theme';
 
 export function PayeeNote({
   payee,
@@ -14,9 +15,10 @@ export function PayeeNote({
   label: string;
 }): ReactElement {
   const {t} = useTranslation('slips');
+  const {cramped} = useTheme();
   return (
     <Stack accessible row>
-      <IconTile name="account-balance" />
+      {!cramped && <IconTile name="account-balance" />}
       <Stack grow gap="none">
         <Text variant="label" tone="secondary">
           {label}

@@ -21,7 +21,7 @@ export function SlipCard({slip, onOpen}: Props): ReactElement {
       title={subject}
       subtitle={city}
       detail={when}
-      label={spoken(subject, amount, badge.label, when, city)}
+      label={spoken(subject, city, when, amount, badge.label)}
       onPress={() => onOpen(slip.id)}>
       <Stack row wrap gap="sm" justify="space-between">
         <Amount variant="subheading" cents={slip.amountCents} />

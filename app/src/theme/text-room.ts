@@ -1,0 +1,7 @@
+import {useWindowDimensions} from 'react-native';
+import {isCramped} from './tokens';
+
+export function useCramped(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return isCramped(width, fontScale);
+}
