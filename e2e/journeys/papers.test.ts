@@ -3,7 +3,7 @@ import {papersOf} from '@guiche/server/accounts/testing/papers';
 import {newPhone, PASSWORD} from '@guiche/server/sync/testing/phone';
 import {ACRE} from '@guiche/server/sync/testing/rig';
 import {beforeAll, expect, test} from 'vitest';
-import {fill, heading, press} from '../support/account-screens';
+import {button, fill, heading, press, sees} from '../support/account-screens';
 import {useAccountSystem} from '../support/account-system';
 import {accessibilityFaults, screenshot, SMALL_PHONE} from '../support/browser';
 import {openTab} from '../support/debt-screens';
@@ -29,10 +29,7 @@ async function arrive(change = () => {}) {
   return system.signIn({...citizen, password: PASSWORD});
 }
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 const open = (page, name) => page.getByRole('button', {name}).first().click();
-const sees = (page, text) =>
-  page.getByText(text, {exact: true}).filter({visible: true}).first().waitFor();
 const drawn = (page, name) =>
   page.getByRole('img', {name}).locator('canvas').waitFor();
 

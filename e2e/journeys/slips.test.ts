@@ -9,7 +9,7 @@ import jsQR from 'jsqr';
 import {parsePix} from 'pix-utils';
 import {PNG} from 'pngjs';
 import {expect, onTestFinished, test} from 'vitest';
-import {heading, homeOf, press} from '../support/account-screens';
+import {button, heading, homeOf, press, sees} from '../support/account-screens';
 import {useAccountSystem} from '../support/account-system';
 import {
   accessibilityFaults,
@@ -31,10 +31,6 @@ async function arrive(prepare = async () => {}) {
   const page = await system.signIn({...payer, password: PASSWORD});
   return {payer, page, prepared};
 }
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
-const sees = (page, text) =>
-  page.getByText(text).filter({visible: true}).first().waitFor();
 
 async function copyNextBill(page, opener = 'Pagar com Pix') {
   await press(page, opener);

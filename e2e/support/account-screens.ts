@@ -10,8 +10,17 @@ export function heading(page: Page, name: string | RegExp): Locator {
   return page.getByRole('heading', {name, exact: true});
 }
 
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', {name, exact: true});
+}
+
 export function press(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
+  return button(page, name).click();
+}
+
+export function sees(page: Page, text: string | RegExp): Promise<void> {
+  const shown = page.getByText(text, {exact: true}).filter({visible: true});
+  return shown.first().waitFor();
 }
 
 export async function fill(

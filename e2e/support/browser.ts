@@ -51,9 +51,15 @@ export function screenshot(page: Page, name: string): Promise<Buffer> {
 }
 
 /** What axe finds on the page, one line for each element at fault. */
-export async function accessibilityFaults(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
-  const {violations} = await page.evaluate<axe.AxeResults>('axe.run()');
+export async function accessibilityFaults(
+  page: Page,
+  rules?: string[],
+): Promise<string[]> {
+  if (await page.evaluate('!window.axe')) await page.evaluate(axe.source);
+  const chosen = JSON.stringify({resultTypes: ['violations'], runOnly: rules});
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run(${chosen}).then(results => results.violations)`,
+  );
   return violations.flatMap(({id, nodes}) =>
     nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
   );
