@@ -1,17 +1,12 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useRef,
-} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, InteractionManager, Platform} from 'react-native';
 import {makeStyles} from '@/theme/theme';
 import {space} from '@/theme/tokens';
 import {Stack} from '../atoms/Stack';
 import {Banner} from './Banner';
 import {EmptyState, type Props as EmptyProps} from './EmptyState';
+import {ListCell, RowRenderer} from './ListCell';
 import {LoadFailed} from './LoadFailed';
 import {Loading} from './Loading';
 import {type Refreshable, useRefreshControl} from './refresh-control';
@@ -31,6 +26,11 @@ export interface Props<Item> extends Refreshable {
   topWhen?: unknown;
 }
 
+// Without a deadline the next rows wait for an idle callback, which Chromium
+// can withhold until the next touch.
+if (Platform.OS === 'web') InteractionManager.setDeadline(8);
+
+const drawnByCell = (): null => null;
 const idOf = (item: unknown): string => (item as {id: string}).id;
 
 export function List<Item>(props: Props<Item>): ReactElement {
@@ -45,10 +45,6 @@ export function List<Item>(props: Props<Item>): ReactElement {
     if (!scrolled.current) return;
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [props.topWhen]);
-  const render = useCallback(
-    ({item}: {item: Item}) => renderItem(item),
-    [renderItem],
-  );
 
   function placeholder(): ReactElement {
     if (error) return <LoadFailed message={error} onRetry={onRetry} />;
@@ -56,36 +52,39 @@ export function List<Item>(props: Props<Item>): ReactElement {
   }
 
   return (
-    <FlatList
-      ref={list}
-      data={items}
-      renderItem={render}
-      keyExtractor={keyOf}
-      ListHeaderComponent={
-        <Stack>
-          {header}
-          {!!error && items.length > 0 && (
-            <Banner tone="danger" message={error} action={retry} />
-          )}
-        </Stack>
-      }
-      ListEmptyComponent={placeholder()}
-      ListFooterComponent={props.footer ? <>{props.footer}</> : null}
-      refreshControl={useRefreshControl(props)}
-      onScroll={event => {
-        scrolled.current = event.nativeEvent.contentOffset.y > 0;
-      }}
-      onEndReached={props.onEndReached}
-      // Small batches keep each task short on a slow phone.
-      initialNumToRender={8}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={styles.content}
-    />
+    <RowRenderer value={renderItem}>
+      <FlatList
+        ref={list}
+        data={items}
+        renderItem={drawnByCell}
+        CellRendererComponent={ListCell}
+        keyExtractor={keyOf}
+        ListHeaderComponent={
+          <Stack>
+            {header}
+            {!!error && items.length > 0 && (
+              <Banner tone="danger" message={error} action={retry} />
+            )}
+          </Stack>
+        }
+        ListEmptyComponent={placeholder()}
+        ListFooterComponent={props.footer ? <>{props.footer}</> : null}
+        refreshControl={useRefreshControl(props)}
+        onScroll={event => {
+          scrolled.current = event.nativeEvent.contentOffset.y > 0;
+        }}
+        onEndReached={props.onEndReached}
+        // Small batches keep each task short on a slow phone.
+        initialNumToRender={8}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.content}
+      />
+    </RowRenderer>
   );
 }
 

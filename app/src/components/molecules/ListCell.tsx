@@ -1,0 +1,22 @@
+import {createContext, memo, type ReactElement, use} from 'react';
+import {type CellRendererProps, View} from 'react-native';
+
+export const RowRenderer = createContext<(item: never) => ReactElement | null>(
+  () => null,
+);
+
+/**
+ * In a browser, FlatList redraws every cell each time its window moves. This
+ * one draws its own row, and only when its item or the renderer changes.
+ */
+export const ListCell = memo(
+  function ListCell({
+    item,
+    onLayout,
+    onFocusCapture,
+  }: CellRendererProps<unknown>) {
+    const handlers = {onLayout, onFocusCapture};
+    return <View {...handlers}>{use(RowRenderer)(item as never)}</View>;
+  },
+  (before, after) => before.item === after.item,
+);
