@@ -22,9 +22,6 @@ export interface Box {
   align?: 'left' | 'center' | 'right';
 }
 
-/** Inter's contextual forms would redraw the `x` and `*` of a payment code. */
-export const AS_TYPED = {calt: false} as never;
-
 export function write(pdf: PdfDocument, text: string, box: Box): void {
   const {x = LEFT, y, width = WIDTH, size = 10, lines = 1, align} = box;
   pdf
@@ -33,20 +30,14 @@ export function write(pdf: PdfDocument, text: string, box: Box): void {
     .fillColor(box.color ?? INK);
   const height = pdf.currentLineHeight(true) * (lines + 0.5);
   const shown = text.slice(0, 600).replace(/[\t-\r\x85\u2028\u2029]+/g, ' ');
-  pdf.text(shown, x, y, {
-    width,
-    height,
-    align,
-    ellipsis: true,
-    features: AS_TYPED,
-  });
+  pdf.text(shown, x, y, {width, height, align, ellipsis: true});
 }
 
 /** For amounts and codes, which shrink rather than lose a character. */
 export function writeWhole(pdf: PdfDocument, text: string, box: Box): void {
   const {width = WIDTH, size = 10} = box;
   pdf.font(box.bold ? 'bold' : 'regular').fontSize(size);
-  const natural = pdf.widthOfString(text, {features: AS_TYPED});
+  const natural = pdf.widthOfString(text);
   const fitting = (size * width * 0.97) / natural;
   write(pdf, text, {...box, size: Math.min(size, fitting)});
 }
