@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {day} from '../contract/fields';
+import {dayIn} from '../dates/day';
 
 export const CITY_SERVICES = [
   'debts',
@@ -20,7 +21,7 @@ export type CertificateType = (typeof CERTIFICATE_TYPES)[number];
 
 function isTimeZone(timeZone: string): boolean {
   try {
-    new Intl.DateTimeFormat('en-US', {timeZone});
+    dayIn(timeZone, new Date(0));
     return true;
   } catch {
     return false;
