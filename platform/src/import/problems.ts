@@ -25,9 +25,14 @@ export class ImportRefused extends SetupError {
   }
 }
 
+function textOf(value: unknown): string {
+  if (value instanceof Date) return String(value.toJSON());
+  return typeof value === 'object' ? JSON.stringify(value) : String(value);
+}
+
 /** A file's text, shortened and with no power over the terminal. */
 export function quote(value: unknown): string {
-  const text = value instanceof Date ? value.toJSON() : String(value);
+  const text = textOf(value);
   const short = text.length > 60 ? `${text.slice(0, 60)}…` : text;
   return `"${short}"`;
 }

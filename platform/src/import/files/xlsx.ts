@@ -69,6 +69,7 @@ function* inBatches(rows: Row[]): Generator<Row[]> {
 export async function readXlsx(path: string): Promise<Table[]> {
   try {
     const sheets = await readXlsxFile(await checkedWorkbook(path));
+    if (sheets.some(({data}) => !data)) throw new Error('a sheet is missing');
     return sheets.map(({sheet, data}) => ({
       name: `${path} [${sheet}]`,
       batches: inBatches(data as Row[]),

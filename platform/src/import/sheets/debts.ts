@@ -119,6 +119,7 @@ function breakdownOf(row: DebtValues): Breakdown {
 }
 
 function taxTypeOf(typed: string): TaxType {
+  if (typed === 'IPTU' || typed === 'ISS') return typed;
   const name = typed.normalize('NFKC').replaceAll('.', '');
   if (/^IPTU\b/i.test(name)) return 'IPTU';
   return /^ISS(QN)?\b/i.test(name) ? 'ISS' : 'other';

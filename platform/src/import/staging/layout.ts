@@ -12,13 +12,6 @@ export const REGISTER_KINDS = Object.keys(registerRecords) as RegisterKind[];
 export const STAGED_KINDS: StagedKind[] = [...REGISTER_KINDS, 'payments'];
 
 const PAYMENT_COLUMNS = 'id source txid barcode debt_id amount_cents paid_at';
-const ESCAPES: Record<string, string> = {
-  '\\': '\\\\',
-  '\n': '\\n',
-  '\r': '\\r',
-  '\t': '\\t',
-};
-const NEEDS_ESCAPE = /[\\\n\r\t]/;
 
 export function staged(kind: StagedKind): SQL {
   return sql.raw(`staged_${kind}`);
@@ -28,7 +21,7 @@ function tableOf(kind: StagedKind): (typeof KINDS)[RegisterKind]['table'] {
   return kind === 'payments' ? payments : KINDS[kind].table;
 }
 
-function columnsOf(kind: StagedKind): [field: string, column: Column][] {
+export function columnsOf(kind: StagedKind): [field: string, column: Column][] {
   const wanted =
     kind === 'payments' ? PAYMENT_COLUMNS.split(' ') : sourceColumnsOf(kind);
   return Object.entries(getTableColumns(tableOf(kind))).filter(([field]) =>
@@ -43,32 +36,4 @@ export function createStaged(kind: StagedKind): SQL {
     create temp table ${staged(kind)} on commit drop as
     select 0 as origin, 0 as file_row, ${sql.raw(names.join())}
     from ${tableOf(kind)} with no data`;
-}
-
-function encode(value: unknown, column: Column): string {
-  if (typeof value === 'string') {
-    if (!NEEDS_ESCAPE.test(value)) return value;
-    return value.replace(/[\\\n\r\t]/g, found => ESCAPES[found] ?? found);
-  }
-  if (typeof value === 'number') return `${value}`;
-  if (typeof value === 'boolean') return value ? 't' : 'f';
-  if (value === null || value === undefined) return '\\N';
-  if (value instanceof Uint8Array) {
-    return `\\\\x${Buffer.from(value).toString('hex')}`;
-  }
-  return encode(column.mapToDriverValue(value), column);
-}
-
-export type Encoder = (record: object, origin: number, row: number) => string;
-
-/** Turns a record into a line of COPY's text format. */
-export function encoderFor(kind: StagedKind): Encoder {
-  const columns = columnsOf(kind).map(([field, column]) => ({field, column}));
-  return (record, origin, row) => {
-    const cells = [`${origin}`, `${row}`];
-    for (const {field, column} of columns) {
-      cells.push(encode((record as Record<string, unknown>)[field], column));
-    }
-    return `${cells.join('\t')}\n`;
-  };
 }

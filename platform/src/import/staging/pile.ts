@@ -1,40 +1,43 @@
-import {encoderFor, type Encoder, type StagedKind} from './layout';
+import type {Column} from 'drizzle-orm';
+import {CopyText} from './copy-text';
+import {columnsOf, type StagedKind} from './layout';
+
+export interface Batch {
+  rows: Buffer;
+  count: number;
+}
 
 /** The rows of one kind that wait to be copied. */
 export class Pile {
   /** All that it was ever given. */
   rows = 0;
-  characters = 0;
   created = false;
-  private readonly encode: Encoder;
-  private lines: string[] = [];
-  private pieces: string[] = [];
+  private readonly text = new CopyText();
+  private readonly columns: {field: string; column: Column}[];
   private taken = 0;
 
   constructor(kind: StagedKind) {
-    this.encode = encoderFor(kind);
+    this.columns = columnsOf(kind).map(([field, column]) => ({field, column}));
+  }
+
+  get bytes(): number {
+    return this.text.length;
   }
 
   add(record: object, origin: number, row: number): void {
-    const line = this.encode(record, origin, row);
-    this.lines.push(line);
-    this.characters += line.length;
+    const {text} = this;
+    text.text(`${origin}`);
+    text.text(`${row}`);
+    for (const {field, column} of this.columns) {
+      text.cell((record as Record<string, unknown>)[field], column);
+    }
+    text.endRow();
     this.rows += 1;
   }
 
-  /** Joined often, the lines die young instead of loading the collector. */
-  pack(): void {
-    if (this.lines.length === 0) return;
-    this.pieces.push(this.lines.join(''));
-    this.lines = [];
-  }
-
-  take(): {pieces: string[]; count: number} {
-    this.pack();
-    const batch = {pieces: this.pieces, count: this.rows - this.taken};
-    this.pieces = [];
-    this.characters = 0;
+  take(): Batch {
+    const count = this.rows - this.taken;
     this.taken = this.rows;
-    return batch;
+    return {rows: this.text.take(), count};
   }
 }

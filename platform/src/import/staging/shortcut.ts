@@ -1,13 +1,16 @@
 import type {Day} from '@guiche/core/dates/day';
 import {sql, type SQL} from 'drizzle-orm';
 import {sourceColumnsOf} from '../../register/kinds';
+import {NEWLINE, TAB} from './copy-text';
+import type {Batch} from './pile';
 import type {Session} from './session';
 
 // A new debt is invisible until the commit, so saving it needs no lock and can
 // overlap the reading. Only a stub of it is staged, for the checks.
 
 const COLUMNS = sourceColumnsOf('debts').join();
-const STUB = ['origin', 'file_row', 'id', 'relationship_id'];
+const PLACE = ['origin', 'file_row'];
+const STUB = [...PLACE, 'id', 'relationship_id'];
 const IS_STUB = sql`status is null`;
 
 /** What the import stamps on the debts that take the shortcut. */
@@ -18,20 +21,32 @@ export interface Stamp {
   version: number;
 }
 
-/** The two halves of staged lines, which start with the columns of `STUB`. */
-function split(text: string, stamp: string): {rows: Buffer; stubs: Buffer} {
-  let rows = '';
-  let stubs = '';
-  for (let start = 0; start < text.length;) {
-    const tabAfter = (at: number): number => text.indexOf('\t', at + 1);
-    const placeEnd = tabAfter(tabAfter(start));
-    const stubEnd = tabAfter(tabAfter(placeEnd));
-    const next = text.indexOf('\n', stubEnd) + 1;
-    rows += stamp + text.slice(placeEnd, next);
-    stubs += `${text.slice(start, stubEnd)}\n`;
-    start = next;
+/** Where a line goes on, after this many cells. */
+function after(lines: Buffer, start: number, cells: number): number {
+  let at = start;
+  for (let left = cells; left > 0;) if (lines[at++] === TAB) left -= 1;
+  return at;
+}
+
+/** Staged lines start with the columns of `STUB`; a stamp replaces their place. */
+function split(
+  {rows: lines, count}: Batch,
+  stamp: Buffer,
+): {rows: Buffer; stubs: Buffer} {
+  const rows = Buffer.allocUnsafe(lines.length + count * stamp.length);
+  const stubs = Buffer.allocUnsafe(lines.length);
+  let [rowsEnd, stubsEnd] = [0, 0];
+  for (let start = 0; start < lines.length;) {
+    const placeEnd = after(lines, start, PLACE.length);
+    const stubEnd = after(lines, placeEnd, STUB.length - PLACE.length);
+    const end = lines.indexOf(NEWLINE, stubEnd) + 1;
+    stubsEnd += lines.copy(stubs, stubsEnd, start, stubEnd);
+    stubs[stubsEnd - 1] = NEWLINE;
+    rowsEnd += stamp.copy(rows, rowsEnd);
+    rowsEnd += lines.copy(rows, rowsEnd, placeEnd, end);
+    start = end;
   }
-  return {rows: Buffer.from(rows), stubs: Buffer.from(stubs)};
+  return {rows: rows.subarray(0, rowsEnd), stubs: stubs.subarray(0, stubsEnd)};
 }
 
 /** Copies debts straight into their table, for as long as all are new. */
@@ -45,13 +60,11 @@ export class Shortcut {
   ) {}
 
   /** Readies a batch. Its saving says false, and closes, if it saved nothing. */
-  prepare(pieces: string[], count: number): () => Promise<boolean> {
+  prepare(batch: Batch): () => Promise<boolean> {
     const {db, copy} = this.session;
     const {ibgeCode, asOf, version} = this.stamp;
-    const stamp = [ibgeCode, asOf, version].join('\t');
-    const halves = pieces.map(text => split(text, stamp));
-    const rows = halves.map(half => half.rows);
-    const stubs = halves.map(half => half.stubs);
+    const stamp = Buffer.from(`${ibgeCode}\t${asOf}\t${version}\t`);
+    const {rows, stubs} = split(batch, stamp);
     return async () => {
       if (!this.open) return false;
       try {
@@ -65,7 +78,7 @@ export class Shortcut {
         return false;
       }
       await copy(`staged_debts (${STUB.join()})`, stubs);
-      this.saved += count;
+      this.saved += batch.count;
       return true;
     };
   }

@@ -14,7 +14,8 @@ import {Pile} from './pile';
 import type {Session} from './session';
 import type {Shortcut} from './shortcut';
 
-const CHARACTERS_PER_COPY = 1_000_000;
+// Large, as PostgreSQL idles between batches until the reader yields.
+const BYTES_PER_COPY = 4_000_000;
 
 /** A staged row's place, as SQL gives it. */
 export interface StagedPlace {
@@ -121,37 +122,35 @@ export class Stage implements Intake {
     return refusal(place, 'holds a value that cannot be stored.');
   }
 
-  private async copy(kind: StagedKind, pieces: string[]): Promise<void> {
-    const rows = pieces.map(text => Buffer.from(text));
+  private async copy(kind: StagedKind, rows: Buffer): Promise<void> {
     await this.session.copy(`staged_${kind}`, rows).catch(error => {
       // The transaction is lost, but the files may have more problems to name.
       this.aborted = true;
-      throw this.explain(error, pieces.join(''));
+      throw this.explain(error, rows.toString());
     });
   }
 
   private async send(kind: StagedKind, pile: Pile): Promise<void> {
     const {shortcut} = this;
-    const many = pile.created || pile.characters >= CHARACTERS_PER_COPY;
-    const {pieces, count} = pile.take();
+    const many = pile.created || pile.bytes >= BYTES_PER_COPY;
+    const batch = pile.take();
     const direct = kind === 'debts' && many && shortcut.open;
-    const save = direct ? shortcut.prepare(pieces, count) : undefined;
+    const save = direct ? shortcut.prepare(batch) : undefined;
     await this.copied();
     if (this.aborted) return;
     if (!pile.created) await this.session.db.execute(createStaged(kind));
     pile.created = true;
     this.copying = Promise.resolve(save?.()).then(saved =>
-      saved ? undefined : this.copy(kind, pieces),
+      saved ? undefined : this.copy(kind, batch.rows),
     );
     // It is awaited by the next batch, or by `finish`.
     this.copying.catch(() => {});
   }
 
   /** PostgreSQL takes one batch while the next is being read. */
-  async drain(atLeast = CHARACTERS_PER_COPY): Promise<void> {
+  async drain(atLeast = BYTES_PER_COPY): Promise<void> {
     for (const [kind, pile] of this.piles) {
-      pile.pack();
-      if (pile.characters >= atLeast) await this.send(kind, pile);
+      if (pile.bytes >= atLeast) await this.send(kind, pile);
     }
   }
 

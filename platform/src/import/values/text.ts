@@ -66,12 +66,16 @@ export function readCode(cell: Cell, field?: string): string {
   return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
 }
 
+function digitsOf(typed: string): string | undefined {
+  if (/^\d+$/.test(typed)) return typed;
+  // A year in a column formatted with thousands: 2.027.
+  const text = typed.replace(/^([12])[.,\s](\d{3})$/, '$1$2');
+  return /^(\d+)(?:[.,]00?|[ºª°])?$/.exec(text)?.[1];
+}
+
 export function wholeNumber(min: number, max: number): Reader<number> {
   return cell => {
-    // A year in a column formatted with thousands: 2.027.
-    const text = String(cell).replace(/^([12])[.,\s](\d{3})$/, '$1$2');
-    const digits = /^(\d+)(?:[.,]00?|[ºª°])?$/.exec(text)?.[1];
-    const value = Number(digits);
+    const value = Number(digitsOf(String(cell)));
     if (value >= min && value <= max) return value;
     throw new Unreadable(
       `${quote(cell)} is not a whole number from ${min} to ${max}.`,
