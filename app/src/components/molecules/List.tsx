@@ -1,11 +1,12 @@
 import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, InteractionManager, Platform} from 'react-native';
+import {FlatList} from 'react-native';
 import {makeStyles} from '@/theme/theme';
 import {space} from '@/theme/tokens';
 import {Stack} from '../atoms/Stack';
 import {Banner} from './Banner';
 import {EmptyState, type Props as EmptyProps} from './EmptyState';
+import {listFlow} from './list-flow';
 import {ListCell, RowRenderer} from './ListCell';
 import {LoadFailed} from './LoadFailed';
 import {Loading} from './Loading';
@@ -25,10 +26,6 @@ export interface Props<Item> extends Refreshable {
   /** The list goes back to its top when this changes. */
   topWhen?: unknown;
 }
-
-// Without a deadline the next rows wait for an idle callback, which Chromium
-// can withhold until the next touch.
-if (Platform.OS === 'web') InteractionManager.setDeadline(8);
 
 const drawnByCell = (): null => null;
 const idOf = (item: unknown): string => (item as {id: string}).id;
@@ -67,6 +64,8 @@ export function List<Item>(props: Props<Item>): ReactElement {
             )}
           </Stack>
         }
+        ListHeaderComponentStyle={styles.part}
+        ListFooterComponentStyle={styles.part}
         ListEmptyComponent={placeholder()}
         ListFooterComponent={props.footer ? <>{props.footer}</> : null}
         refreshControl={useRefreshControl(props)}
@@ -90,9 +89,10 @@ export function List<Item>(props: Props<Item>): ReactElement {
 
 const useStyles = makeStyles(({gutter}) => ({
   content: {
+    ...listFlow,
     paddingHorizontal: gutter,
     paddingTop: space.md,
-    paddingBottom: space.lg,
-    gap: space.sm,
+    paddingBottom: space.sm,
   },
+  part: {paddingBottom: space.sm},
 }));

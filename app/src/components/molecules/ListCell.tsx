@@ -1,5 +1,7 @@
 import {createContext, memo, type ReactElement, use} from 'react';
-import {type CellRendererProps, View} from 'react-native';
+import {type CellRendererProps, StyleSheet, View} from 'react-native';
+import {space} from '@/theme/tokens';
+import {listFlow} from './list-flow';
 
 export const RowRenderer = createContext<(item: never) => ReactElement | null>(
   () => null,
@@ -16,7 +18,15 @@ export const ListCell = memo(
     onFocusCapture,
   }: CellRendererProps<unknown>) {
     const handlers = {onLayout, onFocusCapture};
-    return <View {...handlers}>{use(RowRenderer)(item as never)}</View>;
+    return (
+      <View style={styles.cell} {...handlers}>
+        {use(RowRenderer)(item as never)}
+      </View>
+    );
   },
   (before, after) => before.item === after.item,
 );
+
+const styles = StyleSheet.create({
+  cell: {...listFlow, paddingBottom: space.sm},
+});
