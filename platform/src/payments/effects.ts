@@ -1,58 +1,111 @@
 import {rowsOf} from '@guiche/kit/database/types';
-import {and, eq, ne, sql} from 'drizzle-orm';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import type {CityWrite} from '../cities/write';
 import {AMOUNT_COLUMNS} from '../register/kinds';
 import {retireSlipsOf} from '../slips/retire';
-import {slipDebts, slips, type SlipRow} from '../slips/tables';
+import {slips, type SlipRow} from '../slips/tables';
 import {payments, type Payment} from './tables';
 
 // What a payment does to debts and slips.
 
-export async function savePayment(
-  {tx}: CityWrite,
-  payment: Payment,
-): Promise<void> {
-  const {ibgeCode, id, refundedCents: _, ...fields} = payment;
-  await tx
-    .update(payments)
-    .set(fields)
-    .where(and(eq(payments.ibgeCode, ibgeCode), eq(payments.id, id)));
+export interface Settlement {
+  payment: Payment;
+  slip?: SlipRow;
 }
 
-/** Closes the debts that are still open, at the amounts that were charged. */
-export async function settle(
-  write: CityWrite,
-  payment: Payment,
-  slip: SlipRow | undefined,
+const jsonOf = (rows: object[]): SQL =>
+  sql`${JSON.stringify(rows)}::text::jsonb`;
+
+/** Saves what was decided about each payment. */
+export async function savePayments(
+  {tx, city}: CityWrite,
+  decided: Payment[],
 ): Promise<void> {
-  const {tx, version} = write;
-  const items = slip?.items ?? [{debtId: payment.debtId}];
+  await tx.execute(sql`
+    update payments set state = given.state, reason = given.reason,
+      slip_id = "slipId", debt_ids = "debtIds", same_as = "sameAs",
+      resolved_at = "resolvedAt", note = given.note
+    from jsonb_to_recordset(${jsonOf(decided)}) as given(
+      id text, state text, reason text, "slipId" text, "debtIds" text[],
+      "sameAs" text, "resolvedAt" timestamptz, note text)
+    where ibge_code = ${city.ibgeCode} and payments.id = given.id
+      and payments.id = any(${sql.param(decided.map(({id}) => id))}::text[])`);
+}
+
+async function closeDebts(
+  {tx, city, version}: CityWrite,
+  settlements: Settlement[],
+  debtIds: string[],
+): Promise<void> {
+  const items = settlements.flatMap(({payment, slip}) =>
+    (slip?.items ?? [{debtId: payment.debtId}]).map(item => ({
+      ...item,
+      paymentId: payment.id,
+      paidAt: payment.paidAt,
+      bySlip: Boolean(slip),
+    })),
+  );
   await tx.execute(sql`
     update debts set status = 'paid', withdrawn = false, version = ${version},
-      paid_at = ${payment.paidAt.toISOString()}, payment_id = ${payment.id},
+      paid_at = "paidAt", payment_id = "paymentId",
       amount_cents = coalesce("amountCents", amount_cents),
       principal_cents = coalesce("principalCents", principal_cents),
       interest_cents = coalesce("interestCents", interest_cents),
       fine_cents = coalesce("fineCents", fine_cents),
       discount_cents = coalesce("discountCents", discount_cents)
-    from jsonb_to_recordset(${JSON.stringify(items)}::text::jsonb) as item(
+    from jsonb_to_recordset(${jsonOf(items)}) as item(
       "debtId" text, "amountCents" bigint, "principalCents" bigint,
-      "interestCents" bigint, "fineCents" bigint, "discountCents" bigint)
-    where ibge_code = ${payment.ibgeCode} and id = "debtId"
-      and id = any(${sql.param(payment.debtIds)}::text[])
+      "interestCents" bigint, "fineCents" bigint, "discountCents" bigint,
+      "paymentId" text, "paidAt" timestamptz, "bySlip" boolean)
+    where ibge_code = ${city.ibgeCode} and id = "debtId"
+      and id = any(${sql.param(debtIds)}::text[])
       and (status = 'pending'
-        or (status = 'paid' and payment_id is null and ${!slip}::boolean))`);
-  if (slip) {
-    await tx
-      .update(slips)
-      .set({state: 'paid', retiredBy: null, paidAt: payment.paidAt, version})
-      .where(and(eq(slips.id, slip.id), ne(slips.state, 'paid')));
-    await tx
-      .update(slipDebts)
-      .set({live: false})
-      .where(eq(slipDebts.slipId, slip.id));
-  }
-  await retireSlipsOf(write, payment.debtIds, 'debt_paid');
+        or (status = 'paid' and payment_id is null and not "bySlip"))`);
+}
+
+async function closeSlips(
+  {tx, version}: CityWrite,
+  settlements: Settlement[],
+): Promise<void> {
+  const paid = settlements.flatMap(({payment, slip}) =>
+    slip ? {slipId: slip.id, paidAt: payment.paidAt} : [],
+  );
+  if (paid.length === 0) return;
+  const ids = sql`any(${sql.param(paid.map(({slipId}) => slipId))}::text[])`;
+  await tx.execute(sql`
+    with released as (update slip_debts set live = false where slip_id = ${ids})
+    update slips set state = 'paid', retired_by = null, paid_at = "paidAt",
+      version = ${version}
+    from jsonb_to_recordset(${jsonOf(paid)})
+      as paid("slipId" text, "paidAt" timestamptz)
+    where id = "slipId" and id = ${ids} and state <> 'paid'`);
+}
+
+/**
+ * Closes the debts that are still open, at the amounts that were charged. No
+ * two of the payments may share a debt.
+ */
+export async function settleAll(
+  write: CityWrite,
+  settlements: Settlement[],
+): Promise<void> {
+  if (settlements.length === 0) return;
+  const debtIds = settlements.flatMap(({payment}) => payment.debtIds);
+  await closeDebts(write, settlements, debtIds);
+  await closeSlips(write, settlements);
+  await retireSlipsOf(write, debtIds, 'debt_paid');
+}
+
+export function savePayment(write: CityWrite, payment: Payment): Promise<void> {
+  return savePayments(write, [payment]);
+}
+
+export function settle(
+  write: CityWrite,
+  payment: Payment,
+  slip?: SlipRow,
+): Promise<void> {
+  return settleAll(write, [{payment, slip}]);
 }
 
 /** Undoes `settle`, for a payment that the bank gave back. */

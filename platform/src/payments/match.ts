@@ -1,108 +1,107 @@
-import {dayIn} from '@guiche/core/dates/day';
-import {and, arrayOverlaps, eq, inArray, ne, or} from 'drizzle-orm';
+import {and, eq, or, sql, type SQL} from 'drizzle-orm';
+import type {PgColumn} from 'drizzle-orm/pg-core';
 import type {CityWrite} from '../cities/write';
 import {debts, type DebtRow} from '../register/tables';
 import {liveSlipsOf} from '../slips/live';
 import {slips, type SlipRow} from '../slips/tables';
 import type {Charge} from './judge';
-import {payments, type Payment} from './tables';
+import type {Payment} from './tables';
 
-function debtsOf({tx, city}: CityWrite, ids: string[]): Promise<DebtRow[]> {
-  return tx
-    .select()
-    .from(debts)
-    .where(and(eq(debts.ibgeCode, city.ibgeCode), inArray(debts.id, ids)));
+type Code = string | null | undefined;
+
+function among(column: PgColumn, codes: Code[]): SQL | undefined {
+  const given = codes.filter(Boolean);
+  if (given.length === 0) return undefined;
+  return sql`${column} = any(${sql.param(given)}::text[])`;
 }
 
-async function namedSlip(
+function by<Row>(rows: Row[], codeOf: (row: Row) => string): Map<Code, Row> {
+  return new Map(rows.map(row => [codeOf(row), row]));
+}
+
+async function debtsOf(
   {tx, city}: CityWrite,
-  {slipId, txid, barcode}: Payment,
-): Promise<SlipRow | undefined> {
-  const codes = or(
-    slipId ? eq(slips.id, slipId) : undefined,
-    txid ? eq(slips.txid, txid.toUpperCase()) : undefined,
-    barcode ? eq(slips.barcode, barcode) : undefined,
-  );
-  if (!codes) return undefined;
-  const [slip] = await tx
-    .select()
-    .from(slips)
-    .where(and(eq(slips.ibgeCode, city.ibgeCode), codes));
-  return slip;
+  ids: Code[],
+): Promise<Map<Code, DebtRow>> {
+  const named = among(debts.id, ids);
+  if (!named) return new Map();
+  const ofCity = eq(debts.ibgeCode, city.ibgeCode);
+  const found = await tx.select().from(debts).where(and(ofCity, named));
+  return by(found, debt => debt.id);
 }
 
-/** A slip's codes name the charge before a debt's id does. */
+async function namedSlips(
+  {tx, city}: CityWrite,
+  payments: Payment[],
+): Promise<(SlipRow | undefined)[]> {
+  const fields = ['id', 'txid', 'barcode'] as const;
+  const codes = payments.map(({slipId, txid, barcode}) => ({
+    id: slipId,
+    txid: txid?.toUpperCase(),
+    barcode,
+  }));
+  const named = or(
+    ...fields.map(field =>
+      among(
+        slips[field],
+        codes.map(code => code[field]),
+      ),
+    ),
+  );
+  if (!named) return [];
+  const ofCity = eq(slips.ibgeCode, city.ibgeCode);
+  const found = await tx.select().from(slips).where(and(ofCity, named));
+  const byId = by(found, slip => slip.id);
+  const byTxid = by(found, slip => slip.txid);
+  const byBarcode = by(found, slip => slip.barcode);
+  return codes.map(
+    ({id, txid, barcode}) =>
+      byId.get(id) ?? byTxid.get(txid) ?? byBarcode.get(barcode),
+  );
+}
+
+/** The live slips that hold one of these debts, and no other. */
+async function soleSlips(
+  write: CityWrite,
+  debtIds: string[],
+): Promise<Map<Code, SlipRow>> {
+  const live = debtIds.length > 0 ? await liveSlipsOf(write, debtIds) : [];
+  const sole = live.filter(slip => slip.debtIds.length === 1);
+  return by(sole, slip => slip.debtIds.join());
+}
+
+/** Each payment's charge, if known. A slip's codes name it before a debt's id. */
+export async function chargesOf(
+  write: CityWrite,
+  payments: Payment[],
+): Promise<(Charge | undefined)[]> {
+  const named = await namedSlips(write, payments);
+  const unnamed = payments.flatMap(({debtId}, n) =>
+    debtId && !named[n] ? debtId : [],
+  );
+  const live = await soleSlips(write, unnamed);
+  const ofSlips = named.flatMap(slip => slip?.debtIds ?? []);
+  const known = await debtsOf(write, [...unnamed, ...ofSlips]);
+  const ofSlip = (slip: SlipRow): Charge => ({
+    slip,
+    debts: slip.debtIds.flatMap(id => known.get(id) ?? []),
+    amountCents: slip.amountCents,
+    payableUntil: slip.dueDate,
+  });
+  return payments.map((payment, n) => {
+    if (named[n]) return ofSlip(named[n]);
+    const debt = known.get(payment.debtId);
+    if (!debt) return undefined;
+    const sole = live.get(debt.id);
+    if (sole?.amountCents === payment.amountCents) return ofSlip(sole);
+    const {amountCents, amountValidUntil: payableUntil} = debt;
+    return {debts: [debt], amountCents, payableUntil};
+  });
+}
+
 export async function chargeOf(
   write: CityWrite,
   payment: Payment,
 ): Promise<Charge | undefined> {
-  const ofSlip = async (slip: SlipRow): Promise<Charge> => ({
-    slip,
-    debts: await debtsOf(write, slip.debtIds),
-    amountCents: slip.amountCents,
-    payableUntil: slip.dueDate,
-  });
-  const named = await namedSlip(write, payment);
-  if (named) return ofSlip(named);
-  const [debt] = payment.debtId ? await debtsOf(write, [payment.debtId]) : [];
-  if (!debt) return undefined;
-  const [live] = await liveSlipsOf(write, [debt.id]);
-  if (live?.debtIds.length === 1 && live.amountCents === payment.amountCents) {
-    return ofSlip(live);
-  }
-  const {amountCents, amountValidUntil: payableUntil} = debt;
-  return {debts: [debt], amountCents, payableUntil};
-}
-
-/** Whether a spreadsheet's row describes the bank's payment, or its share. */
-async function describes(
-  {tx}: CityWrite,
-  row: Payment,
-  banked: Payment,
-): Promise<boolean> {
-  const namesSlip = row.slipId && (row.txid || row.barcode);
-  if (namesSlip || banked.debtIds.length === 1) {
-    const sameSlip = !namesSlip || row.slipId === banked.slipId;
-    return sameSlip && row.amountCents === banked.amountCents;
-  }
-  const [slip] = await tx
-    .select({items: slips.items})
-    .from(slips)
-    .where(eq(slips.id, banked.slipId ?? ''));
-  const share = slip?.items.find(item => item.debtId === row.debtId);
-  return row.amountCents === share?.amountCents;
-}
-
-/**
- * A spreadsheet has no bank's id for a payment, so its row and a bank's report
- * of the same charge, amount and day are one payment. Each pairs only once.
- */
-export async function earlierReportOf(
-  write: CityWrite,
-  payment: Payment,
-): Promise<Payment | undefined> {
-  const {ibgeCode, settings} = write.city;
-  const related = await write.tx
-    .select()
-    .from(payments)
-    .where(
-      and(
-        eq(payments.ibgeCode, ibgeCode),
-        ne(payments.id, payment.id),
-        arrayOverlaps(payments.debtIds, payment.debtIds),
-      ),
-    );
-  const isRow = ({source}: Payment): boolean => source === 'spreadsheet';
-  const dayOf = ({paidAt}: Payment): string => dayIn(settings.timeZone, paidAt);
-  for (const other of related) {
-    const free = !other.sameAs && !related.some(p => p.sameAs === other.id);
-    const alike =
-      isRow(other) !== isRow(payment) && dayOf(other) === dayOf(payment);
-    if (!free || !alike) continue;
-    const [row, banked] = isRow(payment) ? [payment, other] : [other, payment];
-    // One debt's row cannot stand for a bank's payment of several.
-    if (row === other && row.debtIds.length < banked.debtIds.length) continue;
-    if (await describes(write, row, banked)) return other;
-  }
-  return undefined;
+  return (await chargesOf(write, [payment]))[0];
 }

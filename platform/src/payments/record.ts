@@ -1,13 +1,9 @@
-import {dayIn} from '@guiche/core/dates/day';
-import type {Db} from '@guiche/kit/database/types';
-import {and, eq, sql} from 'drizzle-orm';
+import {rowsOf, type Db} from '@guiche/kit/database/types';
+import {and, eq, sql, type Param} from 'drizzle-orm';
 import {writeCity, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
-import {retireSlipsOf} from '../slips/retire';
-import {savePayment, settle} from './effects';
-import {reviewReasonOf, type Charge} from './judge';
-import {chargeOf, earlierReportOf} from './match';
-import {publish} from './publish';
+import {applyInOrder} from './apply';
+import {firstRound} from './rounds';
 import {payments, type Payment} from './tables';
 
 export interface PaymentReport {
@@ -28,63 +24,39 @@ const OUTCOMES = ['settled', 'review', 'unmatched', 'repeat'] as const;
 
 export type PaymentOutcome = (typeof OUTCOMES)[number];
 
-/** Keeps a report, and says whether it is news: a first one, or a refund. */
+/** Keeps reports with different ids. Gives those that are news: first ones, or refunds. */
 async function store(
   db: Db,
   ibgeCode: string,
-  report: PaymentReport,
+  reports: PaymentReport[],
   receivedAt: Date,
-): Promise<boolean> {
-  const stored = await db
-    .insert(payments)
-    .values({...report, ibgeCode, receivedAt, state: 'received'})
-    .onConflictDoUpdate({
-      target: [payments.ibgeCode, payments.id],
-      set: {
-        refundedCents: sql`excluded.refunded_cents`,
-        // Giving back what the city rejected is what should happen.
-        state: sql`case ${payments.state}
-          when 'rejected' then 'rejected' else 'received' end`,
-      },
-      setWhere: sql`excluded.refunded_cents > ${payments.refundedCents}`,
-    })
-    .returning({state: payments.state});
-  return stored[0]?.state === 'received';
-}
-
-type Applied = Payment & {state: PaymentOutcome};
-
-async function judge(
-  write: CityWrite,
-  waiting: Payment,
-  charge: Charge,
-): Promise<Applied> {
-  const matched = {
-    ...waiting,
-    slipId: charge.slip?.id ?? null,
-    debtIds: charge.debts.map(debt => debt.id),
-  };
-  if (matched.refundedCents > 0) {
-    return {...matched, state: 'review', reason: matched.reason ?? 'short'};
-  }
-  const earlier = await earlierReportOf(write, matched);
-  if (earlier) return {...matched, state: 'repeat', sameAs: earlier.id};
-  const paidOn = dayIn(write.city.settings.timeZone, matched.paidAt);
-  const reason = reviewReasonOf(charge, matched.amountCents, paidOn);
-  return {...matched, state: reason ? 'review' : 'settled', reason};
-}
-
-async function apply(write: CityWrite, waiting: Payment): Promise<Applied> {
-  const charge = await chargeOf(write, waiting);
-  const payment: Applied = charge
-    ? await judge(write, waiting, charge)
-    : {...waiting, state: 'unmatched'};
-  await savePayment(write, payment);
-  if (payment.state === 'settled') await settle(write, payment, charge?.slip);
-  if (payment.state === 'review') {
-    await retireSlipsOf(write, payment.debtIds, 'review');
-  }
-  return payment;
+): Promise<PaymentReport[]> {
+  const each = (field: (report: PaymentReport) => unknown): Param =>
+    sql.param(reports.map(report => field(report) ?? null));
+  // Giving back what the city rejected is what should happen.
+  const stored = await rowsOf<Pick<Payment, 'id' | 'state'>>(
+    db,
+    sql`
+      insert into payments as old (ibge_code, received_at, state, id, source,
+        txid, barcode, debt_id, amount_cents, refunded_cents, paid_at)
+      select ${ibgeCode}, ${receivedAt.toISOString()}::timestamptz, 'received',
+        * from unnest(
+        ${each(report => report.id)}::text[],
+        ${each(report => report.source)}::text[],
+        ${each(report => report.txid)}::text[],
+        ${each(report => report.barcode)}::text[],
+        ${each(report => report.debtId)}::text[],
+        ${each(report => report.amountCents)}::bigint[],
+        ${each(report => report.refundedCents ?? 0)}::bigint[],
+        ${each(report => report.paidAt.toISOString())}::timestamptz[])
+      on conflict (ibge_code, id) do update
+      set refunded_cents = excluded.refunded_cents,
+        state = case old.state when 'rejected' then 'rejected' else 'received' end
+      where excluded.refunded_cents > old.refunded_cents
+      returning id, state`,
+  );
+  const states = new Map(stored.map(({id, state}) => [id, state]));
+  return reports.filter(({id}) => states.get(id) === 'received');
 }
 
 const DEBT_IS_KNOWN = sql`exists(
@@ -109,12 +81,7 @@ export async function applyWaitingPayments(
     )
     .orderBy(payments.paidAt, payments.id)
     .for('update');
-  const applied: Applied[] = [];
-  for (const payment of waiting) applied.push(await apply(write, payment));
-  await publish(
-    write,
-    applied.filter(({state}) => state === 'settled' || state === 'review'),
-  );
+  await applyInOrder(write, waiting);
 }
 
 async function applyReports(
@@ -145,11 +112,19 @@ export async function recordPayments(
   write: CityWrite,
   reports: PaymentReport[],
 ): Promise<PaymentOutcome[]> {
-  const news: boolean[] = [];
-  for (const report of reports) {
-    news.push(await store(write.tx, write.city.ibgeCode, report, write.now));
+  const {tx, city} = write;
+  const news = new Set<PaymentReport>();
+  for (let left = reports; left.length > 0;) {
+    const {now, later} = firstRound(left, ({id}) => [id]);
+    const stored = await store(tx, city.ibgeCode, now, write.now);
+    for (const report of stored) news.add(report);
+    left = later;
   }
-  return applyReports(write, reports, news);
+  return applyReports(
+    write,
+    reports,
+    reports.map(report => news.has(report)),
+  );
 }
 
 /**
@@ -163,7 +138,8 @@ export async function reportPayments(
 ): Promise<PaymentOutcome[]> {
   const news: boolean[] = [];
   for (const report of reports) {
-    news.push(await store(context.db, ibgeCode, report, context.clock()));
+    const stored = await store(context.db, ibgeCode, [report], context.clock());
+    news.push(stored.length > 0);
   }
   return writeCity(context, ibgeCode, write =>
     applyReports(write, reports, news),
