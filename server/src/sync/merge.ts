@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Incoming} from '../records/translate';
 
 /** What a platform said of a collection, or of some records of it. */
@@ -28,26 +29,51 @@ export interface Merge {
   sweeps: boolean;
 }
 
-/** Weighs a listing against the stored records that it covers. */
-export function mergeListing(listing: Listing, known: Known[]): Merge {
-  // A record that changed between two pages may be listed twice.
-  const listed = new Map<string, Incoming>();
-  for (const row of listing.rows) {
-    const twin = listed.get(row.id);
-    if (!twin || twin.version <= row.version) listed.set(row.id, row);
+const ROWS_PER_TURN = 500;
+
+/** Lets other requests through, which 50,000 rows at once would hold up. */
+async function visitInTurns<Row>(
+  rows: Iterable<Row>,
+  visit: (row: Row) => void,
+): Promise<void> {
+  let visited = 0;
+  for (const row of rows) {
+    visit(row);
+    if (++visited % ROWS_PER_TURN === 0) await nextTurn();
   }
-  const stored = new Map(known.map(row => [row.id, row]));
-  const rows = [...listed.values()];
-  const unlisted = known.filter(({id}) => !listed.has(id));
-  return {
-    added: rows.filter(({id}) => !stored.has(id)),
-    updated: rows.filter(({id, version, digest}) => {
-      const old = stored.get(id);
-      if (!old || version < old.version) return false;
-      return version > old.version || digest !== old.digest;
-    }),
-    removed: unlisted.filter(row => row.addedTurn <= listing.startedTurn),
-    doubtful: unlisted.filter(row => row.addedTurn > listing.startedTurn),
-    sweeps: listing.asked?.some(id => !listed.has(id)) ?? true,
-  };
+}
+
+/** A record that changed between two pages may be listed twice. */
+async function newestById(rows: Incoming[]): Promise<Map<string, Incoming>> {
+  const newest = new Map<string, Incoming>();
+  await visitInTurns(rows, row => {
+    const twin = newest.get(row.id);
+    if (!twin || twin.version <= row.version) newest.set(row.id, row);
+  });
+  return newest;
+}
+
+function supersedes({version, digest}: Incoming, old: Known): boolean {
+  return version === old.version
+    ? digest !== old.digest
+    : version > old.version;
+}
+
+/** Weighs a listing against the stored records that it covers. */
+export async function mergeListing(
+  {rows, asked, startedTurn}: Listing,
+  known: Known[],
+): Promise<Merge> {
+  const listed = await newestById(rows);
+  const sweeps = asked?.some(id => !listed.has(id)) ?? true;
+  const updated: Incoming[] = [];
+  const removed: Known[] = [];
+  const doubtful: Known[] = [];
+  await visitInTurns(known, old => {
+    const row = listed.get(old.id);
+    listed.delete(old.id);
+    if (!row) (old.addedTurn > startedTurn ? doubtful : removed).push(old);
+    else if (supersedes(row, old)) updated.push(row);
+  });
+  return {added: [...listed.values()], updated, removed, doubtful, sweeps};
 }

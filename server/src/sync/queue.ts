@@ -1,7 +1,7 @@
 import {change, type Change} from '@guiche/core/connector/routes';
 import type {Collection} from '@guiche/core/records/collections';
 import type {Db} from '@guiche/kit/database/types';
-import {and, eq, gt, inArray, isNull, or, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {isDue, leaseEnd, retryTime} from './retry';
 import {pulls, type Lane, type Pull} from './tables';
 
@@ -70,46 +70,37 @@ export async function spreadToLinks(
       where p.link_id = l.id and p.topic = ${collection}
         and p.platform_ids is null and p.not_before is null)
     for key share of l`);
+  // Until it learns that the queue is long, PostgreSQL reads it all at each claim.
+  await db.execute(sql`analyze (skip_locked) pulls`);
 }
 
 /** Leases the oldest due pull of a lane, with every other of the same thing. */
-export function claimPulls(
+export async function claimPulls(
   db: Db,
   municipalityId: string,
   lane: Lane,
   now: Date,
 ): Promise<Pull[]> {
-  const inCity = eq(pulls.municipalityId, municipalityId);
-  const due = and(eq(pulls.lane, lane), isDue(pulls.notBefore, now));
-  return db.transaction(async tx => {
-    const [first] = await tx
-      .select()
-      .from(pulls)
-      .where(and(inCity, due))
-      .orderBy(pulls.id)
-      .limit(1)
-      .for('update', {skipLocked: true});
-    if (!first) return [];
-    const alike = tx
-      .select({id: pulls.id})
-      .from(pulls)
-      .where(
-        and(
-          first.linkId
-            ? eq(pulls.linkId, first.linkId)
-            : and(inCity, isNull(pulls.linkId)),
-          eq(pulls.topic, first.topic),
-          // News may be the cure for a pull that failed; a payment goes alone.
-          lane === 'urgent' ? due : or(due, gt(pulls.failures, 0)),
-        ),
-      )
-      .for('update', {skipLocked: true});
-    return tx
-      .update(pulls)
-      .set({notBefore: leaseEnd(now)})
-      .where(inArray(pulls.id, alike))
-      .returning();
-  });
+  const due = sql`lane = ${lane} and ${isDue(pulls.notBefore, now)}`;
+  // News may be the cure for a pull that failed; a payment goes alone.
+  const joining = lane === 'urgent' ? due : sql`(${due}) or failures > 0`;
+  const claimed = sql`
+    with oldest as (
+      select link_id, topic from pulls
+      where municipality_id = ${municipalityId} and ${due}
+      order by id limit 1 for update skip locked)
+    select id from pulls
+    where topic = (select topic from oldest) and (${joining})
+      and (link_id = (select link_id from oldest)
+        or link_id is null and municipality_id = ${municipalityId}
+          and (select link_id is null from oldest))
+    for update skip locked`;
+  // One statement, since a payment waits for each trip to the database.
+  return db
+    .update(pulls)
+    .set({notBefore: leaseEnd(now)})
+    .where(sql`${pulls.id} = any(array(${claimed}))`)
+    .returning();
 }
 
 const amongThese = (claimed: Pull[]) =>

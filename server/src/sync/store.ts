@@ -72,7 +72,7 @@ async function applyListing(
   const shelf = {linkId, collection};
   const {version, turn, sweptTurn} = await takeTurn(tx, shelf);
   const known = await knownOf(tx, shelf, listing);
-  const merge = mergeListing(listing, known);
+  const merge = await mergeListing(listing, known);
   // A later listing left these out, as when a representation has just ended.
   if (merge.added.length > 0 && listing.startedTurn < sweptTurn) return null;
 
