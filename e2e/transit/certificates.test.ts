@@ -3,11 +3,11 @@ import {getHealth} from '@guiche/core/api/service';
 import {createClient} from '@guiche/kit/http/client';
 import {createLogger} from '@guiche/kit/log/logger';
 import {createMailer} from '@guiche/kit/mail/mailer';
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {createDatabase, startCluster} from '@guiche/kit/testing/cluster';
 import {writeRegister} from '@guiche/platform/register/write';
 import {aDebt, NEIGHBOURS} from '@guiche/platform/testing/records';
 import {ACRE} from '@guiche/server/sync/testing/rig';
+import {millisecondsInDay} from 'date-fns/constants';
 import {
   afterAll,
   beforeAll,
@@ -35,7 +35,7 @@ const FAULTS = [
   },
   {
     fault: 'that has expired',
-    subject: {validUntil: new Date(Date.now() - DAY_MS)},
+    subject: {validUntil: new Date(Date.now() - millisecondsInDay)},
     code: 'CERT_HAS_EXPIRED',
     words: /has expired/,
   },

@@ -1,5 +1,6 @@
 import {isRefusal} from '@guiche/core/contract/problem';
 import {placeOf, type Place} from '@guiche/core/municipalities/directory';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {CITY_SERVICES, cityProfile} from '@guiche/core/records/city';
 import {SetupError} from '@guiche/kit/config/setup-error';
 import {newSecret} from '@guiche/kit/secrets';
@@ -22,7 +23,7 @@ function checkedZone(place: Place, given: unknown, now: Date): string {
   const zone = cityProfile.shape.timeZone.safeParse(wanted).data;
   if (zone && zones.some(known => sameOffset(known, zone, now))) return zone;
   throw new SetupError(
-    `Set --time-zone to ${zones.join(' or ')} for ${place.name}/${place.state}.`,
+    `Set --time-zone to ${zones.join(' or ')} for ${cityLabel(place)}.`,
   );
 }
 
@@ -65,7 +66,7 @@ async function setUp(
   await saveCity(context, ibgeCode, settings, keys).catch(error =>
     explain(error, options),
   );
-  console.log(`Saved ${name}/${state} (${settings.timeZone}).`);
+  console.log(`Saved ${cityLabel({name, state})} (${settings.timeZone}).`);
   if (!keys) return;
   console.log(`Connector key: ${keys.key}`);
   console.log(`Webhook key: ${keys.webhookKey}`);

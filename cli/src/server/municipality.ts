@@ -1,4 +1,5 @@
 import {systemClock} from '@guiche/core/dates/clock';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {paymentTrust, type PaymentTrust} from '@guiche/core/payments/trust';
 import {readEnvironment} from '@guiche/kit/config/environment';
 import {SetupError} from '@guiche/kit/config/setup-error';
@@ -103,7 +104,7 @@ function describe(city: Listed): string {
   const lines = Object.entries(facts)
     .filter(([, value]) => value)
     .map(([label, value]) => `  ${label}: ${value}`);
-  return [`${city.ibgeCode} ${city.name}/${city.state}`, ...lines].join('\n');
+  return [`${city.ibgeCode} ${cityLabel(city)}`, ...lines].join('\n');
 }
 
 async function list(): Promise<void> {

@@ -1,8 +1,8 @@
 import {generateCpf} from '@brazilian-utils/brazilian-utils/generate-cpf';
 import * as api from '@guiche/core/api/account';
 import {createLink, listLinks} from '@guiche/core/api/municipalities';
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {issueCodes} from '@guiche/platform/people/codes';
+import {millisecondsInDay} from 'date-fns/constants';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {lastCode, newPhone, PASSWORD} from '../sync/testing/phone';
 import {ACRE, CAMPINAS, startRig} from '../sync/testing/rig';
@@ -34,7 +34,7 @@ test('an unconfirmed account reads nothing, holds no CPF and is purged', async (
   await expect(stranger.register(cpf, 'e@example.com')).rejects.toEqual(
     refused('cpf_taken'),
   );
-  rig.clock.advance(DAY_MS);
+  rig.clock.advance(millisecondsInDay);
   await rig.server.context.jobs.run('purge-accounts');
   expect(await rig.count(`users where cpf = '${cpf}'`)).toBe(1);
   expect((await read(owner)).items).toEqual([]);
