@@ -1,5 +1,5 @@
 import {API_PREFIX} from '@guiche/core/api/prefix';
-import {problemSchema} from '@guiche/core/contract/problem';
+import {jsonOf, refusalIn} from '@guiche/core/contract/answers';
 import {
   TIMEOUT_MS,
   urlOf,
@@ -9,21 +9,10 @@ import {
 import {failure, success, type Failure, type Result} from './result';
 import type {WireRequest} from './transport';
 
-function jsonOf(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 function refusalOf(status: number, text: string): Failure {
-  const problem = problemSchema.safeParse(jsonOf(text));
-  if (!problem.success) {
-    return failure(status >= 500 ? 'internal_error' : 'invalid_answer');
-  }
-  const {code, type: _, title: __, status: ___, ...extras} = problem.data;
-  return failure(code, extras);
+  const refusal = refusalIn(text);
+  if (refusal) return failure(refusal.code, refusal.extras);
+  return failure(status >= 500 ? 'internal_error' : 'invalid_answer');
 }
 
 async function fileOf(answer: Response): Promise<FileContent> {

@@ -1,3 +1,4 @@
+import {SIGNING_WINDOW_MS} from '@guiche/core/records/signature-state';
 import {
   authenticateAsync,
   getEnrolledLevelAsync,
@@ -6,14 +7,12 @@ import {
 
 export type LockAnswer = 'passed' | 'failed' | 'no_lock' | 'use_password';
 
-const VALID_MS = 60_000;
-
 let passedAt = -Infinity;
 
 /** Biometrics or the phone's PIN. A pass holds for a minute. */
 export async function confirmOwner(promptMessage: string): Promise<LockAnswer> {
   const age = Date.now() - passedAt;
-  if (age >= 0 && age < VALID_MS) return 'passed';
+  if (age >= 0 && age < SIGNING_WINDOW_MS) return 'passed';
   if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'no_lock';
   const {success} = await authenticateAsync({promptMessage});
   if (!success) return 'failed';

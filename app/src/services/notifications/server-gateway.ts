@@ -1,4 +1,4 @@
-import {coalesced} from '@/store/sync/coalesced';
+import {coalesced} from '@guiche/core/tasks/coalesced';
 import {reportCrash} from '../crashes/reporting';
 import type {Channel} from '../realtime/channel';
 import type {Call} from '../transport';

@@ -1,15 +1,16 @@
-import {dayIn, type Day} from '@guiche/core/dates/day';
+import {BRASILIA, dayIn, type Day} from '@guiche/core/dates/day';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {shallowEqual} from 'react-redux';
 import {selectLinks} from '../account/selectors';
 import type {RootState} from '../types';
-import {MINUTE_MS} from './slice';
-
-const BRASILIA = 'America/Sao_Paulo';
 
 /** The server's time in milliseconds, rounded down to the minute. */
 export function selectNow({clock}: RootState): number {
-  return Math.floor((clock.phoneMs + clock.offsetMs) / MINUTE_MS) * MINUTE_MS;
+  return (
+    Math.floor((clock.phoneMs + clock.offsetMs) / millisecondsInMinute) *
+    millisecondsInMinute
+  );
 }
 
 export const selectTodayByCity = createSelector(

@@ -1,7 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export const MINUTE_MS = 60_000;
-
 export interface ClockState {
   /** The server's clock minus the phone's, which its owner can set at will. */
   offsetMs: number;

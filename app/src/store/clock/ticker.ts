@@ -1,7 +1,8 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {watchForeground} from '@/services/device/foreground';
 import type {AppStore} from '../types';
 import {watch} from '../watch';
-import {clockTicked, MINUTE_MS} from './slice';
+import {clockTicked} from './slice';
 
 /** Ticks on each of the server's minutes, and so on every city's midnight. */
 export function startTicker(store: AppStore): () => void {
@@ -10,7 +11,10 @@ export function startTicker(store: AppStore): () => void {
   function schedule(): void {
     clearTimeout(timer);
     const serverMs = Date.now() + store.getState().clock.offsetMs;
-    timer = setTimeout(tick, MINUTE_MS - (serverMs % MINUTE_MS));
+    timer = setTimeout(
+      tick,
+      millisecondsInMinute - (serverMs % millisecondsInMinute),
+    );
   }
 
   function tick(): void {

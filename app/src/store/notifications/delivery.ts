@@ -1,7 +1,7 @@
+import {coalesced} from '@guiche/core/tasks/coalesced';
 import {reportCrash} from '@/services/crashes/reporting';
 import type {PushGateway} from '@/services/notifications/push-gateway';
 import {selectPhase} from '../session/selectors';
-import {coalesced} from '../sync/coalesced';
 import {syncNow} from '../sync/thunks';
 import type {AppStore} from '../types';
 import {watch} from '../watch';

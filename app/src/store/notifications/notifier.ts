@@ -1,5 +1,5 @@
-import type {Prefs} from '@guiche/core/api/account';
 import type {Notification} from '@guiche/core/api/sync';
+import {WANTED_BY} from '@guiche/core/notifications/wanted';
 import {alertOf} from '@/services/notifications/alert';
 import * as tray from '@/services/notifications/tray';
 import {selectPrefs} from '../account/selectors';
@@ -7,13 +7,6 @@ import {selectPhase} from '../session/selectors';
 import type {AppStore, RootState} from '../types';
 import {planReminders} from './plan';
 import {notificationShown, remindersScheduled, timePassed} from './slice';
-
-const WANTED_BY = {
-  new_debt: 'notifyDebts',
-  due_soon: 'notifyDebts',
-  new_message: 'notifyMessages',
-  signature_request: 'notifySignatures',
-} satisfies Record<Notification['kind'], keyof Prefs>;
 
 export interface Notifier {
   announce(notification: Notification): Promise<void>;

@@ -1,3 +1,4 @@
+import {coalesced} from '@guiche/core/tasks/coalesced';
 import {syncFacade} from '@/services/facades/sync';
 import type {Call} from '@/services/transport';
 import {selectLink, selectLinks} from '../account/selectors';
@@ -6,7 +7,6 @@ import {clockCorrected} from '../clock/slice';
 import {shelvesFilled} from '../records/slice';
 import {selectPhase} from '../session/selectors';
 import type {AppStore} from '../types';
-import {coalesced} from './coalesced';
 import {fetchShelf} from './fetch-shelf';
 import {outdatedShelves, type Outdated} from './outdated';
 import {checkFinished, citiesCaughtUp, cityFailed} from './slice';
