@@ -1,5 +1,4 @@
 import type {Debt} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import {offerFor, openOffersOf} from '@guiche/core/debts/next-bill';
 import {slipObstacleOf} from '@guiche/core/debts/standing';
 import type {ReactElement} from 'react';
@@ -12,7 +11,7 @@ import {Section} from '@/components/molecules/Section';
 import {MissingRecord} from '@/components/organisms/MissingRecord';
 import {SyncBanner} from '@/components/organisms/SyncBanner';
 import {useAppSelector} from '@/hooks/store';
-import {formatInstant} from '@/i18n/format';
+import {formatDay, formatInstant} from '@/i18n/format';
 import {problemText, withCityPhone} from '@/i18n/messages';
 import type {ScreenProps} from '@/navigation/types';
 import {RelationshipCard} from '@/screens/Relationships/components/RelationshipCard';

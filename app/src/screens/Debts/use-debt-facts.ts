@@ -1,5 +1,5 @@
 import type {Debt} from '@guiche/core/api/records';
-import {type Day, daysBetween, formatDay} from '@guiche/core/dates/day';
+import {type Day, daysBetween} from '@guiche/core/dates/day';
 import {isOverdue} from '@guiche/core/debts/standing';
 import {isCompany} from '@guiche/core/documents/tax-id';
 import {formatCents} from '@guiche/core/money/cents';
@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import type {Props as BadgeProps} from '@/components/atoms/Badge';
 import {useCityLabel} from '@/components/organisms/use-city-label';
 import {useAppSelector} from '@/hooks/store';
-import {dotted, spoken} from '@/i18n/format';
+import {dotted, formatDay, spoken} from '@/i18n/format';
 import {selectToday} from '@/store/clock/selectors';
 import {selectRecord} from '@/store/records/selectors';
 import {selectTaxpayers} from './selectors';

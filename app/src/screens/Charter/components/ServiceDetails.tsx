@@ -5,13 +5,13 @@ import {
   deadlineText,
   feeText,
 } from '@guiche/core/charter/wording';
-import {formatDay} from '@guiche/core/dates/day';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@/components/atoms/Card';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Section} from '@/components/molecules/Section';
+import {formatDay} from '@/i18n/format';
 import {useCharterWords} from '../use-charter';
 import {ChannelList} from './ChannelList';
 import {Checklist} from './Checklist';

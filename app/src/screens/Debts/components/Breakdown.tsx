@@ -1,5 +1,4 @@
 import type {Debt} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import {formatCents} from '@guiche/core/money/cents';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +6,7 @@ import {Card} from '@/components/atoms/Card';
 import {Divider} from '@/components/atoms/Divider';
 import {Text} from '@/components/atoms/Text';
 import {Fact} from '@/components/molecules/Fact';
+import {formatDay} from '@/i18n/format';
 
 export function Breakdown({debt}: {debt: Debt}): ReactElement {
   const {t} = useTranslation('debts', {keyPrefix: 'detail'});

@@ -1,5 +1,4 @@
 import type {Offer} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import {formatCents} from '@guiche/core/money/cents';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +8,7 @@ import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {useCityLabel} from '@/components/organisms/use-city-label';
 import {useAppSelector} from '@/hooks/store';
-import {dotted} from '@/i18n/format';
+import {dotted, formatDay} from '@/i18n/format';
 import {selectRecord} from '@/store/records/selectors';
 import {PayButton} from './PayButton';
 
