@@ -1,4 +1,10 @@
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {makeStyles} from '@/theme/theme';
@@ -27,6 +33,8 @@ export interface Props<Item> extends Refreshable {
   topWhen?: unknown;
 }
 
+const FIRST_ROWS = 8;
+
 const drawnByCell = (): null => null;
 const idOf = (item: unknown): string => (item as {id: string}).id;
 
@@ -42,6 +50,8 @@ export function List<Item>(props: Props<Item>): ReactElement {
     if (!scrolled.current) return;
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [props.topWhen]);
+  // New contents begin as a new list does, not with a whole window of rows.
+  const settled = useDeferredValue(props.topWhen) === props.topWhen;
 
   function placeholder(): ReactElement {
     if (error) return <LoadFailed message={error} onRetry={onRetry} />;
@@ -52,7 +62,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
     <RowRenderer value={renderItem}>
       <FlatList
         ref={list}
-        data={items}
+        data={settled ? items : items.slice(0, FIRST_ROWS)}
         renderItem={drawnByCell}
         CellRendererComponent={ListCell}
         keyExtractor={keyOf}
@@ -74,7 +84,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
         }}
         onEndReached={props.onEndReached}
         // Small batches keep each task short on a slow phone.
-        initialNumToRender={8}
+        initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={16}
         windowSize={7}

@@ -76,6 +76,7 @@ export function DebtBrowser(props: Props): ReactElement {
         municipalityId={municipalityId ?? filter.municipalityId ?? undefined}
         items={entries}
         renderItem={renderEntry}
+        topWhen={JSON.stringify(filter)}
         empty={empty}
         header={
           <>
