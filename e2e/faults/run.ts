@@ -1,6 +1,7 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {inspect} from 'node:util';
 import {packagePath} from '@guiche/kit/paths';
 import {checkActs} from './checks/acts';
 import {checkConvergence, settle} from './checks/convergence';
@@ -11,6 +12,7 @@ import {gatherCrowd} from './citizens/crowd';
 import type {World} from './citizens/phone';
 import {wreakHavoc} from './havoc/havoc';
 import {Ledger, type Tally} from './ledger';
+import {withCleanup} from './system/cleanup';
 import {startSystem} from './system/system';
 
 export interface Plan {
@@ -57,10 +59,7 @@ export async function runFaults(plan: Plan): Promise<Report> {
   const owners = new Owners(ledger);
   const {command = packagePath('cli/dist/guiche.js')} = plan;
   const logFolder = await mkdtemp(join(tmpdir(), 'guiche-faults-'));
-  const undoing: (() => Promise<unknown>)[] = [];
-  try {
-    const defer = (undo: () => Promise<unknown>): void =>
-      void undoing.unshift(undo);
+  await withCleanup(async defer => {
     const system = await startSystem({command, logFolder, ledger, defer});
     const world = {seed: plan.seed, system, ledger, owners};
     const crowd = gatherCrowd(world);
@@ -68,11 +67,10 @@ export async function runFaults(plan: Plan): Promise<Report> {
       ledger.violate('process', error.message),
     );
     const citizens = await crowd.disperse();
-    await settle(world, plan);
-    await audit(world, citizens);
-  } finally {
-    for (const undo of undoing) await undo();
-  }
+    await settle(world, plan)
+      .then(() => audit(world, citizens))
+      .catch((error: unknown) => ledger.violate('answer', inspect(error)));
+  });
   const {faults, acts, retries} = ledger;
   const violations = [...ledger.violations];
   const answersInspected = owners.answers;

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {listRoutes} from '@guiche/core/api/lists';
 import {API_PREFIX} from '@guiche/core/api/prefix';
 import type {CitizenRecord} from '@guiche/core/api/records';
-import {problemSchema, Refusal} from '@guiche/core/contract/problem';
+import {refusalIn} from '@guiche/core/contract/answers';
 import {
   urlOf,
   type Route,
@@ -50,9 +50,8 @@ export function exchange(
   );
 }
 
-export function refusalIn(text: string): Refusal {
-  const {code, ...extras} = problemSchema.parse(JSON.parse(text));
-  return new Refusal(code, extras);
+export function requireOk({ok, text}: Answer): void {
+  if (!ok) throw refusalIn(text) ?? new Error(`Not a refusal: ${text}`);
 }
 
 /** A citizen's device behind a balancer that knows nothing of dead nodes. */
@@ -93,7 +92,7 @@ export class Phone {
       },
     );
     this.world.owners.inspect(this.person, `${method} ${path}`, text);
-    if (!ok) throw refusalIn(text);
+    requireOk({ok, text});
     if (response === 'file') return {bytes: Buffer.from(text)} as never;
     return response?.parse(JSON.parse(text)) as never;
   }

@@ -6,7 +6,7 @@ import {readPix} from '@guiche/core/payments/read-pix';
 import {WEBHOOK_PATH} from '@guiche/platform/payments/webhook';
 import {acknowledge, perhapsTwice, type Citizen} from './citizen';
 import {insist} from './insist';
-import {exchange, refusalIn} from './phone';
+import {exchange, requireOk} from './phone';
 
 /** Charges one or two debts, at times in place of a slip that holds one. */
 export async function issue(citizen: Citizen): Promise<void> {
@@ -61,8 +61,7 @@ export async function pay(citizen: Citizen): Promise<void> {
   };
   await perhapsTwice(citizen, () =>
     insist(ledger, async () => {
-      const {ok, text} = await exchange(system.platform, WEBHOOK_PATH, request);
-      if (!ok) throw refusalIn(text);
+      requireOk(await exchange(system.platform, WEBHOOK_PATH, request));
     }),
   );
   slip.state = 'paid';

@@ -55,7 +55,7 @@ async function killWhileErasing({
 
 const HELD_ERASURE = `
   select from pg_locks held join pg_locks wanted using (pid)
-  where held.relation = 'erasures'::regclass and held.mode = 'RowExclusiveLock'
+  where held.relation = 'users'::regclass and held.mode = 'RowShareLock'
     and wanted.relation = 'notices'::regclass and not wanted.granted`;
 
 const CUT_CONNECTIONS = `

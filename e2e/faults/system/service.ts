@@ -25,6 +25,7 @@ export class Service {
   private serving?: ChildProcess;
   private child?: ChildProcess;
   private closed?: Promise<unknown[]>;
+  private disposed = false;
   private readonly log: WriteStream;
 
   constructor(
@@ -63,6 +64,8 @@ export class Service {
         if (this.serving !== child) return;
         this.serving = undefined;
         this.ledger.violate('process', `${name} ended by itself with ${code}`);
+        // The run has failed, but citizens are waiting for their answers.
+        this.start().catch(() => {});
       });
     });
   }
@@ -70,7 +73,7 @@ export class Service {
   /** It refuses to start while its database is down, so it is tried again. */
   async start(): Promise<void> {
     for (let starts = 0; starts < STARTS; starts += 1) {
-      if (await this.spawn()) return;
+      if (this.disposed || (await this.spawn())) return;
       await sleep(200);
     }
     throw new Error(`${this.launch.name} does not start`);
@@ -84,6 +87,12 @@ export class Service {
 
   async kill(): Promise<void> {
     await this.end('SIGKILL');
+  }
+
+  async dispose(): Promise<void> {
+    this.disposed = true;
+    await this.kill();
+    this.log.end();
   }
 
   /** A process that lost a pooled connection to a fault cannot end cleanly. */

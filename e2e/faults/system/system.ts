@@ -20,6 +20,7 @@ import {saveMunicipality} from '@guiche/server/municipalities/manage';
 import {startRelay, type Relay} from '@guiche/server/sync/testing/relay';
 import {ACRE, CAMPINAS, trust} from '@guiche/server/sync/testing/rig';
 import type {Ledger} from '../ledger';
+import type {Defer} from './cleanup';
 import {startMailRelay, type MailRelay} from './mail-relay';
 import {Service} from './service';
 
@@ -47,8 +48,7 @@ export interface Site {
   command: string;
   logFolder: string;
   ledger: Ledger;
-  /** Takes what must be undone, even if a later step fails. */
-  defer(undo: () => Promise<unknown>): void;
+  defer: Defer;
 }
 
 const log = createLogger('silent');
@@ -69,7 +69,7 @@ async function startService(
   const port = await freePort();
   const launch = {name, args: [command, ...args], port, env, logFolder};
   const service = new Service(launch, ledger);
-  defer(() => service.kill());
+  defer(() => service.dispose());
   await service.start();
   return service;
 }
