@@ -1,3 +1,4 @@
+import {coalesced} from '@guiche/core/tasks/coalesced';
 import type {Logger} from '@guiche/kit/log/logger';
 
 export interface Repeating {
@@ -12,25 +13,19 @@ export function repeatEvery(
   task: () => Promise<void>,
   log: Logger,
 ): Repeating {
-  let last = Promise.resolve();
-  let queued = false;
   let stopped = false;
-  const nudge = (): void => {
-    if (queued) return;
-    queued = true;
-    last = last.then(async () => {
-      queued = false;
-      if (stopped) return;
-      await task().catch((err: unknown) => log.warn({err}, 'a task failed'));
-    });
-  };
-  const timer = setInterval(nudge, ms);
+  const run = coalesced(async () => {
+    if (stopped) return;
+    await task().catch((err: unknown) => log.warn({err}, 'a task failed'));
+  });
+  const timer = setInterval(run, ms);
   return {
-    nudge,
-    async stop() {
+    nudge: () => void run(),
+    stop() {
       stopped = true;
       clearInterval(timer);
-      await last;
+      // It does nothing now, but waits for the run under way.
+      return run();
     },
   };
 }

@@ -7,6 +7,7 @@ import {
   listen,
   type ListenSettings,
 } from '@guiche/kit/http/server';
+import {millisecondsInHour} from 'date-fns/constants';
 import {installCharter} from './charter/install';
 import {authenticate} from './cities/authenticate';
 import type {City} from './cities/tables';
@@ -41,7 +42,7 @@ export async function startPlatform(
   const tasks = [
     herald,
     repeatEvery(5000, () => applyStrandedPayments(context), log),
-    repeatEvery(3_600_000, () => pruneFeeds(context), log),
+    repeatEvery(millisecondsInHour, () => pruneFeeds(context), log),
   ];
   const serve = createRouter<{key: City}>(app, CONNECTOR_PREFIX, {
     async key(request) {

@@ -1,4 +1,5 @@
-import {problemSchema, Refusal} from '@guiche/core/contract/problem';
+import {jsonOf, refusalIn} from '@guiche/core/contract/answers';
+import {Refusal} from '@guiche/core/contract/problem';
 import {
   TIMEOUT_MS,
   urlOf,
@@ -46,24 +47,10 @@ function agentFor(privateCa: string | undefined): Agent {
   return agent;
 }
 
-function jsonOf({bytes}: Answer): unknown {
-  try {
-    return JSON.parse(bytes.toString());
-  } catch {
-    return undefined;
-  }
-}
-
-function refusalOf(answer: Answer): Refusal {
-  const problem = problemSchema.safeParse(jsonOf(answer));
-  if (problem.success) {
-    const {code, type: _, title: __, status: ___, ...extras} = problem.data;
-    return new Refusal(code, extras);
-  }
-  return new Refusal(
-    answer.status >= 500 ? 'platform_unreachable' : 'platform_invalid',
-    {detail: `HTTP ${answer.status} without a known problem code`},
-  );
+function refusalOf({status, bytes}: Answer): Refusal {
+  const code = status >= 500 ? 'platform_unreachable' : 'platform_invalid';
+  const detail = `HTTP ${status} without a known problem code`;
+  return refusalIn(bytes.toString()) ?? new Refusal(code, {detail});
 }
 
 function outputOf({response}: Route, answer: Answer): unknown {
@@ -77,7 +64,7 @@ function outputOf({response}: Route, answer: Answer): unknown {
   if (response === 'file') {
     return {name: 'file', contentType: answer.contentType, bytes: answer.bytes};
   }
-  const parsed = response.safeParse(jsonOf(answer));
+  const parsed = response.safeParse(jsonOf(answer.bytes.toString()));
   if (parsed.success) return parsed.data;
   const faults = parsed.error.issues
     .slice(0, 5)

@@ -5,8 +5,6 @@ export interface TestClock extends Clock {
   advance(ms: number): void;
 }
 
-export const DAY_MS = 86_400_000;
-
 /** A clock that ticks like the real one, and that a test can move. */
 export function testClock(start?: Date | string): TestClock {
   let offset = 0;

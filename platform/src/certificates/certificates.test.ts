@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import * as routes from '@guiche/core/connector/routes';
-import {DAY_MS} from '@guiche/kit/testing/clock';
+import {millisecondsInDay} from 'date-fns/constants';
 import {beforeEach, expect, test} from 'vitest';
 import {noteImport, updateCity} from '../cities/store';
 import {writeCity} from '../cities/write';
@@ -82,7 +82,7 @@ test('certificates are off until the register is declared complete', async () =>
 });
 
 test('they are refused while the last full import is stale', async () => {
-  s.platform.clock.advance(DAY_MS);
+  s.platform.clock.advance(millisecondsInDay);
   await imported('2027-01-21', false);
   await expect(request('bakery')).rejects.toMatchObject({
     code: 'register_stale',

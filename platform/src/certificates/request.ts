@@ -5,8 +5,10 @@ import {Refusal} from '@guiche/core/contract/problem';
 import type {RouteRequest} from '@guiche/core/contract/route';
 import {addDays, daysBetween} from '@guiche/core/dates/day';
 import {isOverdue} from '@guiche/core/debts/standing';
+import {requireService} from '@guiche/core/municipalities/offered';
 import {and, eq, gt, not} from 'drizzle-orm';
-import {requireService, type Acting} from '../connector/acting';
+import {profileOf} from '../cities/profile';
+import type {Acting} from '../connector/acting';
 import {readOne} from '../connector/reading';
 import {announce} from '../feed/audience';
 import {listRelationships} from '../register/lists';
@@ -25,7 +27,7 @@ type Verdict = Pick<
 >;
 
 function requireCertifiable({city, today}: Acting, {type}: Request): void {
-  requireService(city, 'certificates');
+  requireService({...city, profile: profileOf(city)}, 'certificates');
   const {certificateTypes, registerMaxAgeDays} = city.settings;
   if (!certificateTypes.includes(type)) {
     throw new Refusal('service_not_offered');

@@ -1,6 +1,3 @@
-import {Refusal} from '@guiche/core/contract/problem';
-import type {CityService} from '@guiche/core/records/city';
-import {servicesOf} from '../cities/profile';
 import type {City} from '../cities/tables';
 import {writeBesideRegister, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
@@ -20,11 +17,4 @@ export function actFor<Result>(
     const viewer = await viewerOf(write.tx, ibgeCode, personId);
     return work({...write, db: write.tx, viewer});
   });
-}
-
-export function requireService(city: City, service: CityService): void {
-  if (!city.available) throw new Refusal('municipality_unavailable');
-  if (!servicesOf(city).includes(service)) {
-    throw new Refusal('service_not_offered');
-  }
 }

@@ -1,8 +1,8 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {listChanges} from '@guiche/core/connector/routes';
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {onPostgres} from '@guiche/kit/testing/database';
+import {millisecondsInDay} from 'date-fns/constants';
 import {expect, onTestFinished, test} from 'vitest';
 import {updateCity} from '../cities/store';
 import {reportPayments} from '../payments/record';
@@ -100,7 +100,7 @@ test('a reader whose cursor was pruned, or is unknown, rereads everything', asyn
   const {nextCursor: stale} = await read();
   await append(['debts']);
   const {nextCursor: current} = await read(stale);
-  s.platform.clock.advance(8 * DAY_MS);
+  s.platform.clock.advance(8 * millisecondsInDay);
   await append(['slips']);
   await pruneFeeds(s.platform.context);
   expect(topicsOf(await read(current))).toEqual(['slips']);

@@ -1,5 +1,6 @@
 import {change, type Change} from '@guiche/core/connector/routes';
 import {rowsOf, type Db} from '@guiche/kit/database/types';
+import {millisecondsInDay} from 'date-fns/constants';
 import {and, eq, gt, sql} from 'drizzle-orm';
 import type {PlatformContext} from '../context';
 import {everything} from './append';
@@ -10,7 +11,7 @@ import {changes, feeds} from './tables';
 
 type Feed = typeof feeds.$inferSelect;
 
-const KEPT_MS = 7 * 86_400_000;
+const KEPT_MS = 7 * millisecondsInDay;
 
 /** Readers of one city take turns from here until they commit. */
 async function lockFeed(tx: Db, ibgeCode: string, now: Date): Promise<Feed> {

@@ -1,9 +1,10 @@
 import {Refusal} from '@guiche/core/contract/problem';
 import {readLine} from '@guiche/core/payments/read-line';
 import {readPix} from '@guiche/core/payments/read-pix';
+import {randomText} from '@guiche/kit/secrets';
 import {eq, or} from 'drizzle-orm';
 import type {PlatformContext} from '../context';
-import {randomText, READABLE} from '../random';
+import {READABLE} from '../random';
 import {slips} from '../slips/tables';
 import {reportPayments, type PaymentOutcome} from './record';
 

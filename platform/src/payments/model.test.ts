@@ -1,6 +1,6 @@
 import {addDays, dayIn} from '@guiche/core/dates/day';
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {onPostgres} from '@guiche/kit/testing/database';
+import {millisecondsInDay} from 'date-fns/constants';
 import {eq} from 'drizzle-orm';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
@@ -106,7 +106,7 @@ async function startWorld() {
       else retire(payment.slip.debtIds);
     },
     wait() {
-      clock.advance(DAY_MS);
+      clock.advance(millisecondsInDay);
       for (const slip of live(IDS)) {
         if (slip.dueDate < today()) slip.state = 'expired';
       }

@@ -2,12 +2,12 @@ import {Refusal} from '@guiche/core/contract/problem';
 import {addDays, dayIn, type Day} from '@guiche/core/dates/day';
 import {formatTaxId} from '@guiche/core/documents/tax-id';
 import {SetupError} from '@guiche/kit/config/setup-error';
-import {sha256Hex} from '@guiche/kit/secrets';
+import {randomText, sha256Hex} from '@guiche/kit/secrets';
 import {and, eq, gt, gte, inArray, isNull, or, sql} from 'drizzle-orm';
 import {getCity} from '../cities/store';
 import type {City} from '../cities/tables';
 import type {PlatformContext} from '../context';
-import {randomText, READABLE} from '../random';
+import {READABLE} from '../random';
 import {people} from '../register/tables';
 import {codes, type CodePurpose} from './tables';
 

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import * as routes from '@guiche/core/connector/routes';
 import {COLLECTIONS} from '@guiche/core/records/collections';
-import {DAY_MS} from '@guiche/kit/testing/clock';
+import {millisecondsInDay} from 'date-fns/constants';
 import {expect, test} from 'vitest';
 import {connectorClient} from '../testing/platform';
 import {aDebt, ANA, BAKERY, BRUNO, CARLA} from '../testing/records';
@@ -138,7 +138,7 @@ test('of simultaneous attempts with one code, one succeeds', async () => {
 
 test('a recovery code expires', async () => {
   const code = await newCode('recovery');
-  s.platform.clock.advance(8 * DAY_MS);
+  s.platform.clock.advance(8 * millisecondsInDay);
   await expect(
     redeem(s.ana, {code, purpose: 'recovery'}),
   ).rejects.toMatchObject(invalid);

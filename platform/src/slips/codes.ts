@@ -1,8 +1,9 @@
 import {barcodeOfLine} from '@guiche/core/payments/barcode';
 import {composeLine, type LineIssuer} from '@guiche/core/payments/compose-line';
 import {composePix} from '@guiche/core/payments/compose-pix';
+import {randomText} from '@guiche/kit/secrets';
 import type {CitySettings} from '../cities/settings';
-import {randomText, READABLE} from '../random';
+import {READABLE} from '../random';
 import type {SlipRow} from './tables';
 
 type Codes = Pick<SlipRow, 'txid' | 'pixCode' | 'barcode' | 'barcodeLine'>;

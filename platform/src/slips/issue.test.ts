@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {withdrawSlip} from '@guiche/core/connector/routes';
 import {sumCents} from '@guiche/core/money/cents';
 import {checkSlip} from '@guiche/core/payments/check-slip';
+import {withSaving} from '@guiche/core/payments/saving';
 import {addsUp} from '@guiche/core/records/taxes';
 import {onPostgres} from '@guiche/kit/testing/database';
 import fc from 'fast-check';
@@ -14,7 +15,6 @@ import {
 } from '../testing/platform';
 import {aDebt, ANA, BRUNO} from '../testing/records';
 import {platformSuite} from '../testing/suite';
-import {withSaving} from './price';
 
 const s = platformSuite();
 const trust = {

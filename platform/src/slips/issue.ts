@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {PlatformRecord} from '@guiche/core/connector/records';
 import {Refusal} from '@guiche/core/contract/problem';
+import {requireService} from '@guiche/core/municipalities/offered';
 import {sameIds} from '@guiche/core/payments/same-ids';
 import {and, eq, inArray, sql} from 'drizzle-orm';
-import {requireService, type Acting} from '../connector/acting';
+import {profileOf} from '../cities/profile';
+import type {Acting} from '../connector/acting';
 import {readOne} from '../connector/reading';
 import {announce} from '../feed/audience';
 import {composeCodes} from './codes';
@@ -87,7 +89,7 @@ export async function issue(
       ),
     );
   if (earlier) return readOne(listSlips, acting, earlier.slipId);
-  requireService(city, 'slips');
+  requireService({...city, profile: profileOf(city)}, 'slips');
   const slipId = await findOrCreate(acting, request);
   await tx.insert(slipRequests).values({personId, requestId, slipId});
   return readOne(listSlips, acting, slipId);

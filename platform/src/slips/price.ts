@@ -3,6 +3,7 @@ import type {Day} from '@guiche/core/dates/day';
 import {slipObstacleOf} from '@guiche/core/debts/standing';
 import {sumCents} from '@guiche/core/money/cents';
 import {sameIds} from '@guiche/core/payments/same-ids';
+import {withSaving} from '@guiche/core/payments/saving';
 import {slipItem, type SlipItem} from '@guiche/core/records/taxes';
 import {and, eq, inArray, not, sql} from 'drizzle-orm';
 import type {Reading} from '../connector/reading';
@@ -22,23 +23,6 @@ export interface Priced {
   items: SlipItem[];
   amountCents: number;
   dueDate: Day;
-}
-
-/** Shares a saving in proportion. Rounding the running total loses no cent. */
-export function withSaving(items: SlipItem[], savingCents: number): SlipItem[] {
-  const total = BigInt(sumCents(items));
-  const shareOf = (cents: number): number =>
-    Number((BigInt(savingCents) * BigInt(cents)) / total);
-  let before = 0;
-  return items.map(item => {
-    const share = shareOf(before + item.amountCents) - shareOf(before);
-    before += item.amountCents;
-    return {
-      ...item,
-      amountCents: item.amountCents - share,
-      discountCents: item.discountCents + share,
-    };
-  });
 }
 
 async function ownDebts(

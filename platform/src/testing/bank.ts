@@ -1,7 +1,8 @@
 import type {PlatformRecord} from '@guiche/core/connector/records';
 import {readPix} from '@guiche/core/payments/read-pix';
+import {randomText} from '@guiche/kit/secrets';
 import type {PaymentReport} from '../payments/record';
-import {randomText, READABLE} from '../random';
+import {READABLE} from '../random';
 import {TEST_START} from './platform';
 
 export function txidOf({pixCode}: PlatformRecord<'slips'>): string {

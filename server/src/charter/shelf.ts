@@ -10,10 +10,11 @@ import {
 import {byTitle, withCityDefaults} from '@guiche/core/charter/services';
 import {Refusal} from '@guiche/core/contract/problem';
 import {placeOf} from '@guiche/core/municipalities/directory';
+import {requireService} from '@guiche/core/municipalities/offered';
 import {sha256Hex} from '@guiche/kit/secrets';
 import {eq} from 'drizzle-orm';
 import type {ServerContext} from '../context';
-import {requireService, type Connector} from '../municipalities/connectors';
+import {type Connector} from '../municipalities/connectors';
 import {catchUp} from './mirror';
 import {charters} from './tables';
 

@@ -1,5 +1,5 @@
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {onPostgres} from '@guiche/kit/testing/database';
+import {millisecondsInDay} from 'date-fns/constants';
 import {expect, onTestFinished, test} from 'vitest';
 import {startServer} from '../start';
 import {newPhone} from '../sync/testing/phone';
@@ -36,7 +36,7 @@ test.runIf(onPostgres)(
     ]);
 
     await database.query(CUT_CONNECTIONS);
-    rig.clock.advance(20 * DAY_MS);
+    rig.clock.advance(20 * millisecondsInDay);
     // pg-boss reads the database's clock, so the tick is brought to now; a
     // node that starts looks for ticks at once, rather than in 30 seconds.
     const bringTick = () =>

@@ -1,3 +1,4 @@
+import {coalesced} from '@guiche/core/tasks/coalesced';
 import type {Database} from '@guiche/kit/database/types';
 import type {Logger} from '@guiche/kit/log/logger';
 import PgBoss from 'pg-boss';
@@ -23,11 +24,9 @@ export interface Jobs {
 }
 
 interface Job {
-  work: Work;
+  run(): Promise<void>;
   cron?: string;
   intervalMs?: number;
-  running: Promise<unknown>;
-  waiting?: Promise<void>;
   timer?: NodeJS.Timeout;
 }
 
@@ -36,16 +35,15 @@ export function createJobs(database: Database, log: Logger): Jobs {
   let boss: PgBoss | undefined;
   let stopped = false;
 
+  const inTurn = (work: Work): Job['run'] =>
+    coalesced(async () => {
+      if (!stopped) await work();
+    });
+
   function run(name: string): Promise<void> {
     const job = jobs.get(name);
     if (!job) throw new Error(`No job is named ${name}`);
-    // Calls that arrive during a run share the one that follows it.
-    job.waiting ??= job.running.then(async () => {
-      job.waiting = undefined;
-      if (!stopped) await job.work();
-    });
-    job.running = job.waiting.catch(() => {});
-    return job.waiting;
+    return job.run();
   }
 
   const runLogged = (name: string): Promise<void> =>
@@ -78,10 +76,10 @@ export function createJobs(database: Database, log: Logger): Jobs {
 
   return {
     schedule(name, cron, work) {
-      jobs.set(name, {work, cron, running: Promise.resolve()});
+      jobs.set(name, {run: inTurn(work), cron});
     },
     poll(name, intervalMs, work) {
-      jobs.set(name, {work, intervalMs, running: Promise.resolve()});
+      jobs.set(name, {run: inTurn(work), intervalMs});
     },
     run,
     nudge: name => void runLogged(name),
@@ -95,7 +93,8 @@ export function createJobs(database: Database, log: Logger): Jobs {
       stopped = true;
       for (const job of jobs.values()) clearTimeout(job.timer);
       await boss?.stop({graceful: false, close: false, wait: true});
-      await Promise.all([...jobs.values()].map(job => job.running));
+      // These runs do nothing now, but wait for those under way.
+      await Promise.all([...jobs.values()].map(job => job.run()));
     },
   };
 }

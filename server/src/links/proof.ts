@@ -1,6 +1,7 @@
 import {lookUpPerson, redeemCode} from '@guiche/core/connector/routes';
 import {emailField} from '@guiche/core/contract/fields';
 import {isRefusal, Refusal} from '@guiche/core/contract/problem';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {millisecondsInHour} from 'date-fns/constants';
 import {and, eq, type SQL} from 'drizzle-orm';
 import {mailCode, takeCode, type CodeSlot} from '../accounts/codes';
@@ -43,10 +44,10 @@ async function offerCode(
   {email}: Person,
 ): Promise<boolean> {
   if (!email) return false;
-  const {name, state} = describeMunicipality(claim.city.id, claim.city);
+  const place = cityLabel(describeMunicipality(claim.city.id, claim.city));
   const recipient = {userId: claim.account.id, to: email};
   try {
-    await mailCode(context, slotOf(claim), recipient, `${name}/${state}`);
+    await mailCode(context, slotOf(claim), recipient, place);
     return true;
   } catch (error) {
     // The city's own code still works, so the citizen must reach its field.

@@ -5,12 +5,12 @@ import {
   listLinks,
   updateLink,
 } from '@guiche/core/api/municipalities';
+import {pageFrom} from '@guiche/core/contract/paging';
 import {Refusal} from '@guiche/core/contract/problem';
 import {and, eq, type SQL} from 'drizzle-orm';
 import type {Http, ServerContext} from '../context';
 import {askerOf} from '../limits/asker';
 import {enqueueNotice} from '../notices/outbox';
-import {pageFrom} from '../records/cursor';
 import type {Workers} from '../sync/workers';
 import {linkMunicipality} from './create';
 import {linkOf, linksOf} from './describe';

@@ -1,14 +1,9 @@
+import {BRASILIA, clockIn, formatDay} from '@guiche/core/dates/day';
 import {letter, type Letter} from './code-mail';
 
-const BRASILIA = new Intl.DateTimeFormat('pt-BR', {
-  timeZone: 'America/Sao_Paulo',
-  dateStyle: 'short',
-  timeStyle: 'short',
-});
-
 export function when(instant: Date): string {
-  const [day, time] = BRASILIA.format(instant).split(/,? /);
-  return `${day}, às ${time} (horário de Brasília)`;
+  const {day, time} = clockIn(BRASILIA, instant);
+  return `${formatDay(day)}, às ${time} (horário de Brasília)`;
 }
 
 const AT_THE_COUNTER =

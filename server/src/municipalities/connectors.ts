@@ -1,5 +1,4 @@
 import {Refusal} from '@guiche/core/contract/problem';
-import type {CityService} from '@guiche/core/records/city';
 import type {Database} from '@guiche/kit/database/types';
 import type {Call} from '@guiche/kit/http/client';
 import {eq} from 'drizzle-orm';
@@ -48,14 +47,4 @@ export function createConnectors(
       return connector;
     },
   };
-}
-
-export function requireService(
-  city: Pick<Connector, 'available' | 'profile'>,
-  service: CityService,
-): void {
-  if (!city.available) throw new Refusal('municipality_unavailable');
-  if (!city.profile.services.includes(service)) {
-    throw new Refusal('service_not_offered');
-  }
 }

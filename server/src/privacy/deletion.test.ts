@@ -1,8 +1,8 @@
 import {generateCpf} from '@brazilian-utils/brazilian-utils/generate-cpf';
 import {requestDeletion} from '@guiche/core/api/account';
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {onPostgres} from '@guiche/kit/testing/database';
 import {freePort} from '@guiche/kit/testing/free-port';
+import {millisecondsInDay} from 'date-fns/constants';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {holderOf} from '../accounts/accounts';
 import {newHandset} from '../accounts/testing/handset';
@@ -122,10 +122,10 @@ test('access records last six months, or longer under a hold', async () => {
   const count = id =>
     rig.count(`legal.access_records where user_id = '${id}' and port > 0`);
   await holdAccessRecords(context.db, held, true);
-  rig.clock.advance(180 * DAY_MS);
+  rig.clock.advance(180 * millisecondsInDay);
   await context.jobs.run('purge-accounts');
   expect(await count(free)).toBe(3);
-  rig.clock.advance(7 * DAY_MS);
+  rig.clock.advance(7 * millisecondsInDay);
   await context.jobs.run('purge-accounts');
   expect([await count(free), await count(held)]).toEqual([0, 3]);
 });

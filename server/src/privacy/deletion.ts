@@ -1,5 +1,5 @@
-import {randomInt} from 'node:crypto';
 import type {Db} from '@guiche/kit/database/types';
+import {randomText} from '@guiche/kit/secrets';
 import {and, eq, isNull} from 'drizzle-orm';
 import {
   accountOf,
@@ -27,8 +27,7 @@ const LETTERS = {request: deletionLetter, recovery: recoveryLetter};
 const ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 
 function newProtocol(): string {
-  const character = (): string => ALPHABET.charAt(randomInt(ALPHABET.length));
-  const group = (): string => Array.from({length: 4}, character).join('');
+  const group = (): string => randomText(ALPHABET, 4);
   return `EXC-${group()}-${group()}-${group()}`;
 }
 

@@ -3,7 +3,6 @@ import * as api from '@guiche/core/api/account';
 import * as papers from '@guiche/core/api/papers';
 import {issueSlip} from '@guiche/core/api/slips';
 import {createLogger} from '@guiche/kit/log/logger';
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {
   createDatabase,
   postgresProgram,
@@ -12,6 +11,7 @@ import {
 } from '@guiche/kit/testing/cluster';
 import {onPostgres} from '@guiche/kit/testing/database';
 import {dirname} from 'node:path';
+import {millisecondsInDay} from 'date-fns/constants';
 import {expect, onTestFinished, test} from 'vitest';
 import {papersOf} from '../accounts/testing/papers';
 import {saveMunicipality} from '../municipalities/manage';
@@ -111,7 +111,7 @@ test.runIf(onPostgres)(
     expect(dump()).toContain(protocol);
     expect(files()).not.toBe('');
 
-    rig.clock.advance(7 * DAY_MS);
+    rig.clock.advance(7 * millisecondsInDay);
     await jobs.run('rewrite-files');
     expect(files()).toBe('');
     expect(lines.join()).toContain('database files rewritten');

@@ -1,6 +1,6 @@
 import {requestDeletion} from '@guiche/core/api/account';
-import {DAY_MS} from '@guiche/kit/testing/clock';
 import {onPostgres} from '@guiche/kit/testing/database';
+import {millisecondsInDay} from 'date-fns/constants';
 import {expect, onTestFinished, test} from 'vitest';
 import {newPhone, PASSWORD} from '../sync/testing/phone';
 import {startRig} from '../sync/testing/rig';
@@ -15,7 +15,7 @@ test.runIf(onPostgres)(
     await stayer.link();
     await leaver.call(requestDeletion, {body: {password: PASSWORD}});
     await jobs.run('erase-accounts');
-    rig.clock.advance(7 * DAY_MS);
+    rig.clock.advance(7 * millisecondsInDay);
 
     // As a backup does, for as long as it runs.
     await db.transaction(async backup => {

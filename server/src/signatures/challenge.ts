@@ -1,9 +1,8 @@
 import {Refusal} from '@guiche/core/contract/problem';
+import {SIGNING_WINDOW_MS} from '@guiche/core/records/signature-state';
 import {sameSecret} from '@guiche/kit/secrets';
 import type {Citizen, ServerContext} from '../context';
 import {keyedHash} from '../limits/keyed-hash';
-
-const VALID_MS = 60_000;
 
 // A challenge needs no table: it names one session and one request, and a
 // request can be decided only once.
@@ -23,7 +22,7 @@ export function issueChallenge(
   caller: Citizen,
   requestId: string,
 ): {challenge: string; expiresAt: string} {
-  const expiry = +context.clock() + VALID_MS;
+  const expiry = +context.clock() + SIGNING_WINDOW_MS;
   return {
     challenge: challengeUntil(context, caller, requestId, expiry),
     expiresAt: new Date(expiry).toISOString(),

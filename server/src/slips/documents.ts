@@ -3,6 +3,7 @@ import {isRefusal, Refusal} from '@guiche/core/contract/problem';
 import type {FileContent} from '@guiche/core/contract/route';
 import {dayIn, type Day} from '@guiche/core/dates/day';
 import {placeOf} from '@guiche/core/municipalities/directory';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import type {Charged} from '@guiche/core/payments/breakdowns';
 import {standingOf} from '@guiche/core/payments/slip-standing';
 import type {ServerContext} from '../context';
@@ -54,7 +55,7 @@ async function partiesOf(
 ): Promise<Parties> {
   const place = placeOf(link.municipalityId);
   return {
-    city: place ? `${place.name}/${place.state}` : link.municipalityId,
+    city: place ? cityLabel(place) : link.municipalityId,
     payee: link.city.trust.payee,
     relationships: await relationshipsOf(context, link, debtIds),
     demo: context.settings.info.demo,

@@ -1,10 +1,10 @@
 import {Refusal} from '@guiche/core/contract/problem';
 import {dayIn} from '@guiche/core/dates/day';
 import {slipObstacleOf} from '@guiche/core/debts/standing';
+import {requireService} from '@guiche/core/municipalities/offered';
 import {sameIds} from '@guiche/core/payments/same-ids';
 import type {ServerContext} from '../context';
 import type {HeldLink} from '../links/held';
-import {requireService} from '../municipalities/connectors';
 import {findRecord, findRecords} from '../records/find';
 import {refresh} from './refresh';
 
