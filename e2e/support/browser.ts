@@ -6,19 +6,32 @@ import {
   chromium,
   type Browser,
   type BrowserContextOptions,
+  type LaunchOptions,
   type Page,
 } from 'playwright-core';
 
 export const PHONE = {width: 390, height: 844};
 export const SMALL_PHONE = {width: 320, height: 568};
 
-export function launchBrowser(): Promise<Browser> {
-  return chromium.launch({
+export const PHONE_SETTINGS: BrowserContextOptions = {
+  viewport: PHONE,
+  locale: 'pt-BR',
+  timezoneId: 'America/Sao_Paulo',
+  reducedMotion: 'reduce',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
+
+export function launchOptions(): LaunchOptions {
+  return {
     executablePath:
       process.env.CHROMIUM_PATH ??
       execFileSync('sh', ['-c', 'command -v chromium']).toString().trim(),
     args: ['--disable-gpu', '--disable-quic'],
-  });
+  };
+}
+
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch(launchOptions());
 }
 
 /** A new install: its own storage, in Portuguese, at a phone's size. */
@@ -29,11 +42,7 @@ export async function newPhone(
 ): Promise<Page> {
   const context = await browser.newContext({
     baseURL: origin,
-    viewport: PHONE,
-    locale: 'pt-BR',
-    timezoneId: 'America/Sao_Paulo',
-    reducedMotion: 'reduce',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    ...PHONE_SETTINGS,
     ...options,
   });
   context.setDefaultTimeout(30_000);
