@@ -1,5 +1,17 @@
-import {clockIn, formatDay} from '@guiche/core/dates/day';
+import {clockIn, formatDay as formatBrazilianDay} from '@guiche/core/dates/day';
 import {i18n} from './i18n';
+
+/** From a day or a month, `YYYY-MM…`. */
+function monthName(date: string): string {
+  return i18n.t('monthNames').split(' ')[Number(date.slice(5, 7)) - 1] ?? '';
+}
+
+/** English names the month, since many would read 10/02 as October. */
+export function formatDay(day: string): string {
+  if (i18n.language !== 'en') return formatBrazilianDay(day);
+  const month = monthName(day).slice(0, 3);
+  return [Number(day.slice(8)), month, day.slice(0, 4)].join(' ');
+}
 
 /** In a municipality's time zone, or the phone's when none is given. */
 export function formatInstant(instant: string, timeZone?: string): string {
@@ -9,8 +21,7 @@ export function formatInstant(instant: string, timeZone?: string): string {
 
 /** From `YYYY-MM`. */
 export function formatMonth(month: string): string {
-  const name = i18n.t('monthNames').split(' ')[Number(month.slice(5)) - 1];
-  return i18n.t('month', {name: name ?? '', year: month.slice(0, 4)});
+  return i18n.t('month', {name: monthName(month), year: month.slice(0, 4)});
 }
 
 export function formatPercent(tenths: number): string {

@@ -19,7 +19,7 @@ export function stylePage({colors, dark}: Theme, language: string): void {
     :is(input, textarea, h1):focus-visible { outline: none; box-shadow: none; }
     [data-skip] {
       position: absolute; right: 0; bottom: 0; z-index: 1;
-      padding: ${space.lg}px; border-radius: inherit;
+      padding: ${space.lg}px; border-radius: inherit; text-decoration: none;
       font: 0.875rem ${fontFamily.semibold};
       color: ${colors.onPrimary}; background: ${colors.primary};
     }

@@ -4,7 +4,7 @@ import {BROWSER_FONT_SIZE, size} from './tokens';
 /** Of a bold tabular digit, in ems. */
 const CHARACTER_WIDTH = 0.58;
 /** The most that paddings and a button take from a line. */
-const LINE_MARGINS = 88;
+const LINE_MARGINS = 64;
 
 /** React Native's types know only numbers. */
 const css = (length: string): number => length as unknown as number;

@@ -34,6 +34,13 @@ export const size = {
   column: 440,
 } as const;
 
+/** For a target with no padding, whose focus ring would cover its text. */
+export const ringRoom = {
+  margin: -space.sm,
+  padding: space.sm,
+  borderRadius: radius.field,
+} as const;
+
 export const motion = {press: 100, transition: 220, pressScale: 0.97} as const;
 
 /** How far text grows in a pinned bar, which must leave room for the body. */

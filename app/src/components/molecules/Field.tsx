@@ -116,7 +116,7 @@ const useStyles = makeStyles(({colors}) => ({
   wrong: {borderColor: colors.overdue},
   focused: {
     borderColor: colors.focus,
-    boxShadow: `0 0 0 ${size.ring}px ${colors.amber}`,
+    boxShadow: `0 0 0 ${size.ring}px ${colors.focus}`,
   },
   input: {
     // A line height would push iOS's text off the middle of the box.

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {Answer} from '@/hooks/answer';
 import {useOnline} from '@/hooks/sync';
 import {problemText} from '@/i18n/messages';
-import {Spinner} from '../atoms/Spinner';
 import {Banner} from '../molecules/Banner';
+import {Loading} from '../molecules/Loading';
 
 interface Props {
   answer: Answer<unknown>;
@@ -16,7 +16,7 @@ export function AwaitedAnswer({answer, offlineText}: Props): ReactElement {
   const {t} = useTranslation();
   const online = useOnline();
   if (!online) return <Banner icon="cloud-off" message={offlineText} />;
-  if (!answer.error) return <Spinner />;
+  if (!answer.error) return <Loading />;
   return (
     <Banner
       tone="danger"

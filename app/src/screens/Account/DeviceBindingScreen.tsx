@@ -5,6 +5,7 @@ import {Text} from '@/components/atoms/Text';
 import {Banner} from '@/components/molecules/Banner';
 import {ConfirmDialog} from '@/components/molecules/ConfirmDialog';
 import {HeroScreen} from '@/components/molecules/HeroScreen';
+import {isUnanswered} from '@/hooks/server-form';
 import {useAppDispatch, useAppSelector} from '@/hooks/store';
 import {problemText} from '@/i18n/messages';
 import {selectSession} from '@/store/session/selectors';
@@ -23,7 +24,14 @@ function EnterCode(): ReactElement {
   return (
     <>
       {code.error ? (
-        <Banner tone="danger" message={problemText(code.error)} />
+        <Banner
+          tone="danger"
+          message={
+            isUnanswered(code.error)
+              ? t('binding.unanswered')
+              : problemText(code.error)
+          }
+        />
       ) : (
         <Text tone="secondary" aria-live="polite">
           {t(code.sent ? 'binding.sent' : 'binding.sending', {email})}

@@ -29,13 +29,20 @@ export function RegisterScreen({
       title={t('register.title')}
       subtitle={t('register.subtitle')}>
       {form.form.formState.errors.cpf?.message === 'cpf_taken' && (
-        <Banner
-          message={t('register.notMine')}
-          action={{
-            label: t('recover.entry'),
-            onPress: () => navigation.navigate('RecoverAccount'),
-          }}
-        />
+        <>
+          <Button
+            variant="secondary"
+            label={t('register.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Banner
+            message={t('register.notMine')}
+            action={{
+              label: t('recover.entry'),
+              onPress: () => navigation.navigate('RecoverAccount'),
+            }}
+          />
+        </>
       )}
       <PersonFields field={form.field} />
       <Submit form={form} label={t('register.action')} />

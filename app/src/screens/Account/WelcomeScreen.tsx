@@ -27,11 +27,12 @@ export function WelcomeScreen({
       {expired && <Banner message={problemText({code: 'unauthenticated'})} />}
       <Stack>
         <Button
+          variant={expired ? 'secondary' : 'primary'}
           label={t('register.action')}
           onPress={() => navigation.navigate('Register')}
         />
         <Button
-          variant="secondary"
+          variant={expired ? 'primary' : 'secondary'}
           label={t('signIn.action')}
           onPress={() => navigation.navigate('SignIn')}
         />

@@ -1,5 +1,4 @@
 import type {Certificate} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import {formatCents} from '@guiche/core/money/cents';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
@@ -10,7 +9,7 @@ import {Row} from '@/components/molecules/Row';
 import {RowGroup} from '@/components/molecules/RowGroup';
 import {Section} from '@/components/molecules/Section';
 import {useAppSelector} from '@/hooks/store';
-import {dotted} from '@/i18n/format';
+import {dotted, formatDay} from '@/i18n/format';
 import {PayButton} from '@/screens/Debts/components/PayButton';
 import {selectRecordsById} from '@/store/records/selectors';
 

@@ -1,12 +1,11 @@
 import type {Certificate} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '@/components/atoms/Badge';
 import {RowCard} from '@/components/molecules/RowCard';
 import {useAppSelector} from '@/hooks/store';
-import {spoken} from '@/i18n/format';
+import {formatDay, spoken} from '@/i18n/format';
 import {selectRecord} from '@/store/records/selectors';
 
 export const STATE_TONES = {issued: 'paid', refused: 'overdue'} as const;

@@ -1,5 +1,4 @@
 import type {Certificate} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '@/components/atoms/Badge';
@@ -11,6 +10,7 @@ import {MissingRecord} from '@/components/organisms/MissingRecord';
 import {RecordPdf} from '@/components/organisms/pdf/RecordPdf';
 import {useCityInstant} from '@/hooks/city-instant';
 import {useAppSelector} from '@/hooks/store';
+import {formatDay} from '@/i18n/format';
 import type {ScreenProps} from '@/navigation/types';
 import {selectRecord} from '@/store/records/selectors';
 import {BlockingDebts} from './BlockingDebts';

@@ -1,5 +1,4 @@
 import type {Message} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +13,7 @@ import {useAnswer} from '@/hooks/answer';
 import {useCityInstant} from '@/hooks/city-instant';
 import {useFacade} from '@/hooks/services';
 import {useAppSelector, useAppDispatch} from '@/hooks/store';
+import {formatDay} from '@/i18n/format';
 import type {ScreenProps} from '@/navigation/types';
 import {papersFacade} from '@/services/facades/papers';
 import {selectRecord} from '@/store/records/selectors';

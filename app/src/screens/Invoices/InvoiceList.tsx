@@ -1,12 +1,13 @@
-import {formatDay} from '@guiche/core/dates/day';
 import {formatCents} from '@guiche/core/money/cents';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Amount} from '@/components/atoms/Amount';
 import {Button} from '@/components/atoms/Button';
 import {RowCard} from '@/components/molecules/RowCard';
 import {OfflineReason} from '@/components/organisms/OfflineReason';
 import {RecordList} from '@/components/organisms/RecordList';
+import {formatDay, spoken} from '@/i18n/format';
 import {useOlderInvoices} from './use-older-invoices';
 
 export function InvoiceList({
@@ -38,18 +39,26 @@ export function InvoiceList({
         )
       }
       empty={{icon: 'description', title: t('none'), message: t('noneHint')}}
-      renderItem={item => (
-        <RowCard
-          icon="description"
-          title={t('number', {number: item.number})}
-          subtitle={`${formatDay(item.issuedAt)} · ${formatCents(item.amountCents)}`}
-          detail={t('parties', {
-            issuer: item.issuerName,
-            taker: item.takerName,
-          })}
-          onPress={() => navigation.navigate('Invoice', {invoiceId: item.id})}
-        />
-      )}
+      renderItem={item => {
+        const title = t('number', {number: item.number});
+        const day = formatDay(item.issuedAt);
+        const parties = t('parties', {
+          issuer: item.issuerName,
+          taker: item.takerName,
+        });
+        return (
+          <RowCard
+            title={title}
+            subtitle={day}
+            detail={parties}
+            label={spoken(title, day, parties, formatCents(item.amountCents))}
+            onPress={() =>
+              navigation.navigate('Invoice', {invoiceId: item.id})
+            }>
+            <Amount variant="subheading" cents={item.amountCents} />
+          </RowCard>
+        );
+      }}
     />
   );
 }

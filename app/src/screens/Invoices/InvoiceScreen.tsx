@@ -1,5 +1,4 @@
 import type {Invoice} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '@/components/atoms/Amount';
@@ -10,6 +9,7 @@ import {Screen} from '@/components/molecules/Screen';
 import {MissingRecord} from '@/components/organisms/MissingRecord';
 import {RecordPdf} from '@/components/organisms/pdf/RecordPdf';
 import {useAppSelector} from '@/hooks/store';
+import {formatDay} from '@/i18n/format';
 import type {ScreenProps} from '@/navigation/types';
 import {selectRecord} from '@/store/records/selectors';
 import type {RootState} from '@/store/types';

@@ -1,12 +1,13 @@
 import type {Municipality} from '@guiche/core/api/municipalities';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '@/components/molecules/toast';
 import {useFacade} from '@/hooks/services';
-import {useAppDispatch} from '@/hooks/store';
+import {useAppDispatch, useAppSelector} from '@/hooks/store';
 import {cityLabel} from '@/i18n/format';
 import {municipalitiesFacade} from '@/services/facades/municipalities';
 import type {ApiError} from '@/services/result';
+import {selectLink} from '@/store/account/selectors';
 import {linkSaved} from '@/store/account/slice';
 
 export interface LinkAttempt {
@@ -29,16 +30,29 @@ export function useLinkCity(onLinked: () => void): CityLinker {
   const facade = useFacade(municipalitiesFacade);
   const [attempt, setAttempt] = useState<LinkAttempt | null>(null);
 
+  function finish(city: Municipality): void {
+    setAttempt(null);
+    showToast(t('link.done', {city: cityLabel(city)}));
+    onLinked();
+  }
+
+  // The answer may be lost, and the link still arrive with the next sync.
+  const linked = useAppSelector(
+    state => !!attempt?.error && !!selectLink(state, attempt.city.id),
+  );
+  const onLateLink = useEffectEvent(() => attempt && finish(attempt.city));
+  useEffect(() => {
+    if (linked) onLateLink();
+  }, [linked]);
+
   async function link(city: Municipality, code?: string): Promise<void> {
     if (attempt?.busy) return;
     const proof = attempt?.city.id === city.id ? attempt.proof : undefined;
     setAttempt({city, busy: true, proof});
     const result = await facade.link(city.id, code);
     if (result.ok) {
-      setAttempt(null);
       dispatch(linkSaved(result.value));
-      showToast(t('link.done', {city: cityLabel(city)}));
-      return onLinked();
+      return finish(city);
     }
     const {error} = result;
     if (error.code !== 'proof_required') {

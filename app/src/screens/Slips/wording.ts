@@ -1,11 +1,10 @@
 import type {Slip} from '@guiche/core/api/records';
-import {formatDay} from '@guiche/core/dates/day';
 import {formatPhone} from '@guiche/core/documents/phone';
 import type {SlipStanding} from '@guiche/core/payments/slip-standing';
 import type {CityProfile} from '@guiche/core/records/city';
 import type {TFunction} from 'i18next';
 import type {Props as BadgeProps} from '@/components/atoms/Badge';
-import {formatInstant} from '@/i18n/format';
+import {formatDay, formatInstant} from '@/i18n/format';
 
 type T = TFunction<'slips'>;
 

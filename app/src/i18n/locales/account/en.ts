@@ -40,6 +40,7 @@ export const en: Translation<typeof pt> = {
     title: 'Create your account',
     subtitle: 'One account for all your cities.',
     action: 'Register',
+    signIn: 'Sign in to the existing account',
     notMine:
       'Did someone else create that account? City hall can give your CPF back.',
   },
@@ -60,6 +61,8 @@ export const en: Translation<typeof pt> = {
     sent: 'We sent a code to {{email}}. If it does not arrive, look in spam.',
     action: 'Bind device',
     resend: 'Send another code',
+    unanswered:
+      'The connection failed. If no code reaches your e-mail, ask for another.',
     resent: 'We sent a new code.',
     replaceTitle: 'Replace your device?',
     replaceMessage:

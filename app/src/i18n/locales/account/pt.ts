@@ -38,6 +38,7 @@ export const pt = {
     title: 'Crie sua conta',
     subtitle: 'Uma conta para todas as suas cidades.',
     action: 'Criar conta',
+    signIn: 'Entrar na conta que já existe',
     notMine:
       'Não foi você quem criou essa conta? A prefeitura pode devolver o seu CPF.',
   },
@@ -58,6 +59,8 @@ export const pt = {
     sent: 'Enviamos um código para {{email}}. Se não chegar, veja a caixa de spam.',
     action: 'Vincular aparelho',
     resend: 'Enviar outro código',
+    unanswered:
+      'A conexão falhou. Se o código não chegar ao seu e-mail, peça outro.',
     resent: 'Enviamos um novo código.',
     replaceTitle: 'Trocar de aparelho?',
     replaceMessage:

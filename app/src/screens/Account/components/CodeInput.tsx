@@ -1,5 +1,5 @@
 import {digitsOf} from '@guiche/core/text/fold';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {
   useController,
   type FieldValues,
@@ -30,6 +30,9 @@ export function CodeInput<Typed extends FieldValues, Read>({
   const {t} = useTranslation('account');
   const styles = useStyles();
   const {field, fieldState} = useController({control, name});
+  const [focused, setFocused] = useState(false);
+  // The library marks no cell once all are full.
+  const active = focused && Math.min(field.value.length, DIGITS - 1);
   const error = fieldState.error?.message;
   return (
     <Stack gap="xs">
@@ -41,6 +44,8 @@ export function CodeInput<Typed extends FieldValues, Read>({
         aria-invalid={!!error}
         value={field.value}
         onChangeText={text => field.onChange(digitsOf(text).slice(0, DIGITS))}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         cellCount={DIGITS}
         // The library's own limit would cut a pasted "123 456" short.
         maxLength={undefined}
@@ -48,14 +53,14 @@ export function CodeInput<Typed extends FieldValues, Read>({
         autoComplete="one-time-code"
         rootStyle={styles.cells}
         textInputStyle={Platform.OS === 'web' ? styles.unseen : undefined}
-        renderCell={({index, symbol, isFocused}) => (
+        renderCell={({index, symbol}) => (
           <View
             key={index}
             aria-hidden
             style={[
               styles.cell,
               !!error && styles.wrong,
-              isFocused && styles.focused,
+              index === active && styles.focused,
             ]}>
             <Text variant="title" tabular maxFontSizeMultiplier={1.5}>
               {symbol}
@@ -87,5 +92,8 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.card,
   },
   wrong: {borderColor: colors.overdue},
-  focused: {borderWidth: size.ring, borderColor: colors.amber},
+  focused: {
+    borderColor: colors.focus,
+    boxShadow: `0 0 0 ${size.ring}px ${colors.focus}`,
+  },
 }));

@@ -13,7 +13,7 @@ import {spoken} from '@/i18n/format';
 import {ScopeChips} from '@/screens/Debts/components/ScopeChips';
 import {filterChanged} from '@/screens/Debts/filter-slice';
 import {selectDebtFilter} from '@/screens/Debts/selectors';
-import {radius, size, space} from '@/theme/tokens';
+import {ringRoom, size, space} from '@/theme/tokens';
 import type {Overview} from '../selectors';
 import {useOpenDebts} from '../use-open-debts';
 
@@ -68,5 +68,5 @@ export function Balance({overview}: {overview: Overview | null}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  total: {gap: space.xs, borderRadius: radius.chip},
+  total: {...ringRoom, gap: space.xs},
 });

@@ -15,7 +15,7 @@ import {useDeferred} from '@/components/use-deferred';
 import {formatPercent, spoken} from '@/i18n/format';
 import {scaled} from '@/theme/text-scale';
 import {useTheme} from '@/theme/theme';
-import {BAR_TEXT_SCALE, radius, size, space} from '@/theme/tokens';
+import {BAR_TEXT_SCALE, radius, ringRoom, size, space} from '@/theme/tokens';
 import type {Overview} from '../selectors';
 import {useOpenDebts} from '../use-open-debts';
 
@@ -91,7 +91,7 @@ function Chart({
           {t('debts', {count})}
         </Text>
       </View>
-      <Stack gap="xs" style={styles.legend}>
+      <Stack gap="none" style={styles.legend}>
         {slices.map(({status, color}) => (
           <LegendRow
             key={status}
@@ -138,7 +138,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    borderRadius: radius.chip,
+    ...ringRoom,
+    marginVertical: 0,
+    paddingVertical: space.xs,
   },
   dot: {width: size.dot, height: size.dot, borderRadius: radius.round},
 });

@@ -12,6 +12,7 @@ import {DebtSummary} from '@/screens/Debts/components/DebtSummary';
 import {OfferPanel} from '@/screens/Debts/components/OfferPanel';
 import {PayButton} from '@/screens/Debts/components/PayButton';
 import {useDebtFacts} from '@/screens/Debts/use-debt-facts';
+import {ringRoom} from '@/theme/tokens';
 
 interface Props {
   bill: Debt;
@@ -26,6 +27,7 @@ export function NextBill({bill, offer}: Props): ReactElement {
     <Section title={t('nextBill')}>
       <Card gap="lg">
         <Touchable
+          style={ringRoom}
           label={spoken(
             bill.description,
             facts.details,

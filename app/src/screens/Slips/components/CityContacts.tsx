@@ -5,6 +5,7 @@ import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {useCityLabel} from '@/components/organisms/use-city-label';
 import {useAppSelector} from '@/hooks/store';
+import {useTheme} from '@/theme/theme';
 import {selectProfile} from '../selectors';
 import {contactLines} from '../wording';
 
@@ -14,13 +15,14 @@ export function CityContacts({
   municipalityId: string;
 }): ReactElement {
   const {t} = useTranslation('slips');
+  const {cramped} = useTheme();
   const city = useCityLabel(municipalityId);
   const lines = contactLines(
     useAppSelector(state => selectProfile(state, municipalityId)),
   );
   return (
     <Stack row align="flex-start">
-      <IconTile name="call" />
+      {!cramped && <IconTile name="call" />}
       <Stack grow gap="xs">
         <Text variant="strong">{t('contact.title', {city})}</Text>
         {(lines.length > 0 ? lines : [t('contact.none')]).map(line => (

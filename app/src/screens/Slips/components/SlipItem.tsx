@@ -1,4 +1,3 @@
-import {formatDay} from '@guiche/core/dates/day';
 import {formatCents} from '@guiche/core/money/cents';
 import {PARTS} from '@guiche/core/payments/breakdowns';
 import type {SlipItem as Item} from '@guiche/core/records/taxes';
@@ -8,7 +7,7 @@ import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Fact} from '@/components/molecules/Fact';
 import {useAppSelector} from '@/hooks/store';
-import {dotted} from '@/i18n/format';
+import {dotted, formatDay} from '@/i18n/format';
 import {selectRecord} from '@/store/records/selectors';
 
 /** One debt as the slip charges it. Parts that are zero are left out. */
