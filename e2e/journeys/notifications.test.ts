@@ -1,11 +1,11 @@
 import {addDays, dayIn} from '@guiche/core/dates/day';
 import {sendDueAlerts} from '@guiche/server/notifications/due-alerts';
 import {newPhone} from '@guiche/server/sync/testing/phone';
+import {millisecondsInDay} from 'date-fns/constants';
 import {expect, test} from 'vitest';
 import {homeOf} from '../support/account-screens';
 import {useAccountSystem} from '../support/account-system';
 
-const DAY_MS = 86_400_000;
 const system = useAccountSystem();
 
 /** A headless browser has no tray, so this one keeps what it is given. */
@@ -42,7 +42,7 @@ test('acceptance check 9: a debt due in 3 days is announced once, and not the ne
   await page.evaluate('tray[0].onclick()');
   await page.waitForURL(`**/debito/${debt.id}`);
 
-  const tomorrow = new Date(context.clock().getTime() + DAY_MS);
+  const tomorrow = new Date(context.clock().getTime() + millisecondsInDay);
   await sendDueAlerts({...context, clock: () => tomorrow});
   // They arrive in order, so a second alert would come before this one.
   const later = {dueDate: addDays(dueDate, 60)};

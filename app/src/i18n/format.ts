@@ -31,10 +31,6 @@ export function formatPercent(tenths: number): string {
   });
 }
 
-export function cityLabel(city: {name: string; state: string}): string {
-  return `${city.name}/${city.state}`;
-}
-
 type Parts = (string | false | null | undefined)[];
 
 /** Facts side by side on one line. */

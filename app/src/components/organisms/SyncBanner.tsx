@@ -1,9 +1,10 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {useAppSelector} from '@/hooks/store';
 import {useOnline, useSync} from '@/hooks/sync';
-import {cityLabel, formatInstant} from '@/i18n/format';
+import {formatInstant} from '@/i18n/format';
 import {problemText} from '@/i18n/messages';
 import {selectLastUpdated, selectStaleLinks} from '@/store/sync/selectors';
 import type {RootState} from '@/store/types';

@@ -1,5 +1,5 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {selectLink} from '@/store/account/selectors';
 
 export function useCityLabel(municipalityId: string): string {

@@ -1,8 +1,8 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '@/components/molecules/Screen';
 import {useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import type {ScreenProps} from '@/navigation/types';
 import {CityCharterTab} from './CityCharterTab';
 import {selectCharter} from './slice';

@@ -1,3 +1,4 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,6 @@ import {Stack} from '@/components/atoms/Stack';
 import {PickerChip} from '@/components/molecules/PickerChip';
 import {TabScreen} from '@/components/organisms/TabScreen';
 import {useAppDispatch, useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {selectLinks} from '@/store/account/selectors';
 import {CityCharterTab} from './CityCharterTab';
 import {CityChoice} from './components/CityChoice';

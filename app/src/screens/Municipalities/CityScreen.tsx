@@ -1,10 +1,10 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '@/components/molecules/Screen';
 import {MissingRecord} from '@/components/organisms/MissingRecord';
 import {useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {TabBar} from '@/navigation/TabBar';
 import type {CityTabParams, ScreenProps} from '@/navigation/types';
 import {selectLink} from '@/store/account/selectors';

@@ -1,4 +1,5 @@
 import type {Municipality} from '@guiche/core/api/municipalities';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +14,7 @@ import {SearchField} from '@/components/molecules/SearchField';
 import {useCitySearch} from '@/hooks/city-search';
 import {useAppSelector} from '@/hooks/store';
 import {useOnline} from '@/hooks/sync';
-import {cityLabel, spoken} from '@/i18n/format';
+import {spoken} from '@/i18n/format';
 import {problemText} from '@/i18n/messages';
 import type {ScreenProps} from '@/navigation/types';
 import {selectLinks} from '@/store/account/selectors';

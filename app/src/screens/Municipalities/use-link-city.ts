@@ -1,10 +1,10 @@
 import type {Municipality} from '@guiche/core/api/municipalities';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '@/components/molecules/toast';
 import {useFacade} from '@/hooks/services';
 import {useAppDispatch, useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {municipalitiesFacade} from '@/services/facades/municipalities';
 import type {ApiError} from '@/services/result';
 import {selectLink} from '@/store/account/selectors';

@@ -1,4 +1,5 @@
 import type {Link} from '@guiche/core/api/municipalities';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/molecules/Banner';
@@ -6,7 +7,6 @@ import {ConfirmDialog} from '@/components/molecules/ConfirmDialog';
 import {showToast} from '@/components/molecules/toast';
 import {useFacade} from '@/hooks/services';
 import {useAppDispatch} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {problemText} from '@/i18n/messages';
 import {municipalitiesFacade} from '@/services/facades/municipalities';
 import {linkRemoved} from '@/store/account/slice';

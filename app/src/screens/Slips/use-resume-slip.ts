@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {useEffect} from 'react';
 import {useStore} from 'react-redux';
 import {selectNow} from '@/store/clock/selectors';
@@ -6,7 +7,7 @@ import {selectRecord} from '@/store/records/selectors';
 import type {RootState} from '@/store/types';
 
 /** After this long, the citizen is no longer on the way back from the bank. */
-const RESUME_WITHIN_MS = 24 * 60 * 60 * 1000;
+const RESUME_WITHIN_MS = millisecondsInDay;
 
 /** Reopens the slip that was on screen when the system closed the app. */
 export function useResumeSlip(): void {

@@ -1,11 +1,12 @@
 import type {Municipality} from '@guiche/core/api/municipalities';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '@/components/atoms/Badge';
 import {Stack} from '@/components/atoms/Stack';
 import {Row} from '@/components/molecules/Row';
-import {cityLabel, spoken} from '@/i18n/format';
+import {spoken} from '@/i18n/format';
 
 export function AvailabilityRow({city}: {city: Municipality}): ReactElement {
   const {t} = useTranslation('account');

@@ -1,3 +1,4 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {useState, type ReactElement} from 'react';
 import {
   useController,
@@ -8,7 +9,6 @@ import {useTranslation} from 'react-i18next';
 import {Stack} from '@/components/atoms/Stack';
 import {ChoiceRow} from '@/components/molecules/ChoiceRow';
 import {SearchField} from '@/components/molecules/SearchField';
-import {cityLabel} from '@/i18n/format';
 import {fieldText} from '@/i18n/messages';
 import {CityResults} from './CityResults';
 

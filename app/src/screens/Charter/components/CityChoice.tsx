@@ -1,3 +1,4 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {fold} from '@guiche/core/text/fold';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,6 @@ import {RowCard} from '@/components/molecules/RowCard';
 import {SearchField} from '@/components/molecules/SearchField';
 import {useCitySearch} from '@/hooks/city-search';
 import {useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {problemText} from '@/i18n/messages';
 import {selectKept} from '../slice';
 

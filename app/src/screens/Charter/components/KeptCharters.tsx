@@ -1,10 +1,10 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row} from '@/components/molecules/Row';
 import {RowGroup} from '@/components/molecules/RowGroup';
 import {useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {selectKept} from '../slice';
 
 /** The charters on the phone, which open with no connection too. */

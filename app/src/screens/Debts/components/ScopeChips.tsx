@@ -1,11 +1,11 @@
 import type {DebtFilter} from '@guiche/core/debts/filter';
 import {formatTaxId, isCompany} from '@guiche/core/documents/tax-id';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {sortLinks} from '@guiche/core/municipalities/order';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerChip} from '@/components/molecules/PickerChip';
 import {useAppSelector} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {selectLinks} from '@/store/account/selectors';
 import {selectTaxpayers} from '../selectors';
 

@@ -1,4 +1,5 @@
 import {codeField} from '@guiche/core/contract/fields';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/atoms/Button';
@@ -7,7 +8,6 @@ import {Text} from '@/components/atoms/Text';
 import {Field} from '@/components/molecules/Field';
 import {DemoMailbox} from '@/screens/Account/components/DemoMailbox';
 import {Sheet} from '@/components/molecules/Sheet';
-import {cityLabel} from '@/i18n/format';
 import {fieldText, problemText, withCityPhone} from '@/i18n/messages';
 import type {CityLinker, LinkAttempt} from '../use-link-city';
 

@@ -1,10 +1,10 @@
+import {cityLabel} from '@guiche/core/municipalities/label';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/atoms/Button';
 import {Text} from '@/components/atoms/Text';
 import {Banner} from '@/components/molecules/Banner';
 import {Sheet} from '@/components/molecules/Sheet';
-import {cityLabel} from '@/i18n/format';
 import {problemText, withCityPhone} from '@/i18n/messages';
 import type {CityLinker, LinkAttempt} from '../use-link-city';
 

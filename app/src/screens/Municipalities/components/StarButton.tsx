@@ -1,11 +1,11 @@
 import type {Link} from '@guiche/core/api/municipalities';
+import {cityLabel} from '@guiche/core/municipalities/label';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@/components/atoms/IconButton';
 import {showToast} from '@/components/molecules/toast';
 import {useFacade} from '@/hooks/services';
 import {useAppDispatch} from '@/hooks/store';
-import {cityLabel} from '@/i18n/format';
 import {problemText} from '@/i18n/messages';
 import {municipalitiesFacade} from '@/services/facades/municipalities';
 import {linkSaved} from '@/store/account/slice';
