@@ -15,7 +15,7 @@ export const CHARTER_STYLES = new Html(`<style>
 .plain{padding:0;list-style:none}
 .plain>li+li{margin-top:12px;padding-top:12px;border-top:1px solid var(--line)}
 .plain p{margin:0}
-.plain li>a{display:inline-block;padding:2px 0;font-weight:600}
+.plain li>a{display:inline-block;padding:2px 0;font-size:min(1rem,9vw);font-weight:600}
 .plain h3{margin:0}
 ol>li>p,ul>li>p{margin:0 0 4px}
 ol{padding-left:28px}
@@ -24,7 +24,7 @@ nav a{display:inline-flex;align-items:center;min-height:44px;padding:0 12px;bord
 nav a[aria-current]{background:var(--button);color:var(--on-button);font-weight:600}
 mark{background:var(--tile);color:inherit;font-weight:700}
 dd:last-child,dd>:last-child{margin-bottom:0}
-@media print{:root{color-scheme:light;--page:#FFF;--card:#FFF;--line:#BBB;--text:#000;--muted:#333;--tile:#EEE;--amber:#000;--on-navy-muted:#333}nav,.brand{display:none}li,dd{break-inside:avoid}h2,dt{break-after:avoid}.text a::after{content:" (" attr(href) ")"}}
+@media print{nav,.brand{display:none}li,dd{break-inside:avoid}h2,dt{break-after:avoid}.text a[href^=http]::after{content:" (" attr(href) ")"}}
 </style>`);
 
 function anchor(link: string | null | undefined, content: Content): Content {
