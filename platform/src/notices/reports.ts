@@ -16,9 +16,14 @@ interface Report {
   rows(db: Db, city: City): Promise<CsvCell[][]>;
 }
 
-/** `2027-01-31 14:05:00`, on the city's clock. */
-function local({settings: {timeZone}}: City, at: Date | null): string | null {
-  return at && at.toLocaleString('sv-SE', {timeZone});
+/** Writes instants as `2027-01-31 14:05:00`, on the city's clock. */
+function clockOf({settings}: City): (at: Date | null) => string | null {
+  const clock = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: settings.timeZone,
+    dateStyle: 'short',
+    timeStyle: 'medium',
+  });
+  return at => at && clock.format(at);
 }
 
 const taxId = (document: string | null): string | null =>
@@ -31,6 +36,7 @@ function noticeReport(
   return {
     headers: ['data', 'cpf', 'nome', header],
     async rows(db, city) {
+      const local = clockOf(city);
       const found = await db
         .select({notice: notices, cpf: people.document, name: people.name})
         .from(notices)
@@ -44,7 +50,7 @@ function noticeReport(
         .where(and(eq(notices.ibgeCode, city.ibgeCode), eq(notices.kind, kind)))
         .orderBy(notices.at);
       return found.map(({notice, cpf, name}) => [
-        local(city, notice.at),
+        local(notice.at),
         taxId(cpf),
         name,
         notice.protocol ?? notice.messageId,
@@ -59,6 +65,7 @@ const signatureReport: Report = {
     ...['decisao', 'motivo', 'sha256'],
   ],
   async rows(db, city) {
+    const local = clockOf(city);
     const acted = await db
       .select()
       .from(signatures)
@@ -70,7 +77,7 @@ const signatureReport: Report = {
       )
       .orderBy(signatures.actedAt);
     return acted.map(row => [
-      local(city, row.actedAt),
+      local(row.actedAt),
       row.id,
       row.title,
       taxId(row.document),
@@ -88,9 +95,10 @@ const reviewReport: Report = {
     ...['txid', 'codigo_de_barras'],
   ],
   async rows(db, city) {
+    const local = clockOf(city);
     return (await listReviews(db, city.ibgeCode)).map(payment => [
       payment.id,
-      local(city, payment.paidAt),
+      local(payment.paidAt),
       payment.reason ?? payment.state,
       formatCents(payment.amountCents),
       formatCents(payment.refundedCents),
