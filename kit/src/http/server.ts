@@ -30,10 +30,12 @@ export const MAX_BODY_BYTES = 256 * 1024;
 // Probes come straight from the supervisor, and carry nothing personal.
 const PROBES = /\/(health|live)$/;
 
-function refuseCleartext(app: FastifyInstance): void {
+/** On loopback, only a proxy that says so can bring cleartext from outside. */
+function refuseCleartext(app: FastifyInstance, onLoopback: boolean): void {
   app.addHook('onRequest', async request => {
     const safe =
       request.protocol === 'https' ||
+      (onLoopback && !request.headers['x-forwarded-proto']) ||
       PROBES.test(request.routeOptions.url ?? '');
     if (!safe) throw new Refusal('tls_required');
   });
@@ -98,7 +100,7 @@ export function createHttpServer(
   acceptEmptyJson(app);
   logRequests(app);
   drainOnClose(app);
-  if (!certificate && !isLoopback(host)) refuseCleartext(app);
+  if (proxied) refuseCleartext(app, isLoopback(host));
   if (certificate) {
     const server = app.server as unknown as TlsServer;
     const stopWatching = reloadOnRenewal(server, certificate, log);
