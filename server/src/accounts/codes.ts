@@ -6,7 +6,7 @@ import {and, eq, gt, sql} from 'drizzle-orm';
 import type {ServerContext} from '../context';
 import type {Asker} from '../limits/asker';
 import {keyedHash} from '../limits/keyed-hash';
-import {countingFailures, spend} from '../limits/limiter';
+import {countingFailures, giveBack, spend} from '../limits/limiter';
 import {CODES_PER_MAILBOX, sentCodes, wrongCodes} from '../limits/policy';
 import {codeMail, CODE_MINUTES, type CodePurpose} from '../mail/code-mail';
 import {emailCodes} from './tables';
@@ -37,13 +37,11 @@ function slotHash(context: ServerContext, slot: CodeSlot): string {
 const targetOf = ({purpose, target}: CodeSlot): string =>
   `${purpose}:${target}`;
 
-/** With no recipient it does the same work for a decoy that nothing redeems. */
-export async function issueCode(
+async function storeCode(
   context: ServerContext,
   slot: CodeSlot,
   recipient: Recipient | undefined,
 ): Promise<string> {
-  await spend(context, sentCodes(targetOf(slot), slot.asker));
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const key = slotHash(context, slot);
   const issued = {
@@ -60,6 +58,16 @@ export async function issueCode(
   return code;
 }
 
+/** With no recipient it does the same work for a decoy that nothing redeems. */
+export async function issueCode(
+  context: ServerContext,
+  slot: CodeSlot,
+  recipient: Recipient | undefined,
+): Promise<string> {
+  await spend(context, sentCodes(targetOf(slot), slot.asker));
+  return storeCode(context, slot, recipient);
+}
+
 /** Codes skip the outbox: they are never stored, and someone is waiting. */
 export async function mailCode(
   context: ServerContext,
@@ -69,12 +77,17 @@ export async function mailCode(
   place?: string,
 ): Promise<void> {
   const {to} = recipient;
-  await spend(context, [[CODES_PER_MAILBOX, to, slot.asker.network]]);
-  const code = await issueCode(context, slot, recipient);
+  const counted = await spend(context, [
+    [CODES_PER_MAILBOX, to, slot.asker.network],
+    ...sentCodes(targetOf(slot), slot.asker),
+  ]);
+  const code = await storeCode(context, slot, recipient);
   await context.mailer
     .send({to, ...codeMail(slot.purpose, code, place)})
-    .catch((err: unknown) => {
+    .catch(async (err: NodeJS.ErrnoException) => {
       context.log.warn({err}, 'code not mailed');
+      // Our outage must not lock the citizen out; a refused address counts.
+      if (err.code !== 'EENVELOPE') await giveBack(context, counted);
       throw new Refusal('mail_unavailable');
     });
 }

@@ -13,7 +13,7 @@ export interface Limit {
 /** A limit, and whom it is counted for. */
 export type Quota = readonly [limit: Limit, ...whom: string[]];
 
-interface Counted {
+export interface Counted {
   key: string;
   resetsAt: Date;
 }
@@ -48,7 +48,10 @@ async function countOne(
   throw new Refusal('rate_limited', {retryAfterSeconds});
 }
 
-async function giveBack({db}: ServerContext, all: Counted[]): Promise<void> {
+export async function giveBack(
+  {db}: ServerContext,
+  all: Counted[],
+): Promise<void> {
   for (const {key, resetsAt} of all) {
     await db
       .update(rateCounts)
