@@ -104,6 +104,30 @@ test('a return file beside books that already list its debt as paid is no second
   );
 });
 
+test('the payments of one file are judged in their order, also those of one debt', async () => {
+  const other = await maria.issue(['IPTU-2027-2', 'IPTU-2027-3']);
+  const paying = ({barcodeLine, amountCents}, paidOn, lacking = 0) => ({
+    barcode: barcodeOfLine(barcodeLine),
+    amountCents: amountCents - lacking,
+    paidOn,
+  });
+  const file = bankReturn([
+    paying(slip, '2027-01-20'),
+    paying(other, '2027-01-18', 1),
+    paying(slip, '2027-01-19'),
+    paying(other, '2027-01-20'),
+  ]);
+  const {payments, notes} = await hall.load(await hall.file('r.ret', file));
+  expect(payments).toMatchObject({settled: 2, review: 2});
+  expect(notes.map(note => /row \d/.exec(note)[0])).toEqual(['row 3', 'row 2']);
+  const reasons = (await hall.rows('payments')).map(row => row.reason);
+  expect(reasons.filter(Boolean).sort()).toEqual(['duplicate', 'short']);
+  expect(await hall.debt('IPTU-2027-1')).toMatchObject({
+    status: 'paid',
+    under_review: true,
+  });
+});
+
 test('a short payment is named for review', async () => {
   const {notes} = await paidBy('Linha digitável', slip.barcodeLine, '411,51');
   expect(notes).toEqual([expect.stringMatching(/row 2: .*under review/)]);

@@ -82,6 +82,24 @@ test('a full import withdraws what it lacks, of its own kinds, and an older file
   expect(await withdrawn('debts')).toEqual([]);
 });
 
+test('what a later import only confirmed is not changed or withdrawn by an older one', async () => {
+  const older = [HEADER, debt('A', '1,00')];
+  await hall.loadCsv([HEADER, debt('A')], {asOf: '2027-01-11'});
+  await hall.loadCsv([HEADER, debt('A')], {asOf: '2027-01-13'});
+  await hall.loadCsv(older, {asOf: '2027-01-12'});
+  expect(await hall.debt('A')).toMatchObject({amount_cents: 1000});
+  const all = [
+    ...REGISTER_SAMPLES,
+    await hall.file('a.csv', `${HEADER}\n${debt('A')}`),
+  ];
+  await hall.load(all, {asOf: '2027-01-16', full: true});
+  const {kinds} = await hall.loadCsv(older, {asOf: '2027-01-15', full: true});
+  expect(kinds.debts).toMatchObject({changed: 0, withdrawn: 0});
+  expect(await hall.debt('A')).toMatchObject({amount_cents: 1000});
+  await hall.loadCsv(older, {asOf: '2027-01-16'});
+  expect(await hall.debt('A')).toMatchObject({amount_cents: 100});
+});
+
 test('a file older than a full import cannot add a former owner', async () => {
   await hall.loadCsv(
     [linesOf('inscricoes')[0], 'M-20451;Empresa;Padaria;111.444.777-35'],

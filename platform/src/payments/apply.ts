@@ -1,7 +1,7 @@
 import {dayIn} from '@guiche/core/dates/day';
 import type {CityWrite} from '../cities/write';
 import {retireSlipsOf} from '../slips/retire';
-import {savePayments, settleAll, type Settlement} from './effects';
+import {savePayments, settle, type Settlement} from './effects';
 import {reviewReasonOf, type Charge} from './judge';
 import {chargesOf} from './match';
 import {publish} from './publish';
@@ -57,7 +57,7 @@ async function applyRound(
       settled.push({payment, slip: charge?.slip});
   }
   await savePayments(write, decided);
-  await settleAll(write, settled);
+  await settle(write, settled);
   const reviewed = decided.filter(({state}) => state === 'review');
   const doubted = reviewed.flatMap(payment => payment.debtIds);
   if (doubted.length > 0) await retireSlipsOf(write, doubted, 'review');

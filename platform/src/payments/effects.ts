@@ -85,7 +85,7 @@ async function closeSlips(
  * Closes the debts that are still open, at the amounts that were charged. No
  * two of the payments may share a debt.
  */
-export async function settleAll(
+export async function settle(
   write: CityWrite,
   settlements: Settlement[],
 ): Promise<void> {
@@ -94,18 +94,6 @@ export async function settleAll(
   await closeDebts(write, settlements, debtIds);
   await closeSlips(write, settlements);
   await retireSlipsOf(write, debtIds, 'debt_paid');
-}
-
-export function savePayment(write: CityWrite, payment: Payment): Promise<void> {
-  return savePayments(write, [payment]);
-}
-
-export function settle(
-  write: CityWrite,
-  payment: Payment,
-  slip?: SlipRow,
-): Promise<void> {
-  return settleAll(write, [{payment, slip}]);
 }
 
 /** Undoes `settle`, for a payment that the bank gave back. */

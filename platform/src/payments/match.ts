@@ -98,10 +98,3 @@ export async function chargesOf(
     return {debts: [debt], amountCents, payableUntil};
   });
 }
-
-export async function chargeOf(
-  write: CityWrite,
-  payment: Payment,
-): Promise<Charge | undefined> {
-  return (await chargesOf(write, [payment]))[0];
-}

@@ -1,5 +1,5 @@
 import {dayIn} from '@guiche/core/dates/day';
-import {and, eq, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type {CityWrite} from '../cities/write';
 import {slips} from '../slips/tables';
 import {payments, type Payment} from './tables';
@@ -11,16 +11,18 @@ export async function paymentsByDebt(
 ): Promise<Map<string, Payment[]>> {
   const byDebt = new Map(debtIds.map(id => [id, [] as Payment[]]));
   if (debtIds.length === 0) return byDebt;
+  // One look-up for each debt: an overlap with all of them at once would be
+  // planned as a comparison of every stored payment with every debt.
+  const addresses = sql`array(
+    select address from unnest(${sql.param(debtIds)}::text[]) wanted,
+      lateral (select ctid as address from payments
+        where debt_ids @> array[wanted] offset 0) meant)`;
   const found = await tx
     .select()
     .from(payments)
-    .where(
-      and(
-        eq(payments.ibgeCode, city.ibgeCode),
-        sql`debt_ids && ${sql.param(debtIds)}::text[]`,
-      ),
-    );
+    .where(sql`ctid = any(${addresses})`);
   for (const payment of found) {
+    if (payment.ibgeCode !== city.ibgeCode) continue;
     for (const id of payment.debtIds) byDebt.get(id)?.push(payment);
   }
   return byDebt;

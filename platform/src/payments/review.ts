@@ -1,10 +1,10 @@
 import {SetupError} from '@guiche/kit/config/setup-error';
 import type {Db} from '@guiche/kit/database/types';
-import {and, eq, inArray, type SQL} from 'drizzle-orm';
+import {and, arrayOverlaps, eq, inArray, type SQL} from 'drizzle-orm';
 import {writeCity, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
-import {reopen, savePayment, settle} from './effects';
-import {chargeOf} from './match';
+import {reopen, savePayments, settle} from './effects';
+import {chargesOf} from './match';
 import {publish} from './publish';
 import {payments, type Payment} from './tables';
 
@@ -30,13 +30,32 @@ export function listReviews(db: Db, ibgeCode: string): Promise<Payment[]> {
 }
 
 async function accept(write: CityWrite, payment: Payment): Promise<void> {
-  const charge = payment.debtIds.length > 0 && (await chargeOf(write, payment));
-  if (!charge) {
+  const [charge] = await chargesOf(write, [payment]);
+  if (!charge || payment.debtIds.length === 0) {
     throw new SetupError(
       'This payment names no known slip or debt, so it can only be rejected.',
     );
   }
-  await settle(write, payment, charge.slip);
+  await settle(write, [{payment, slip: charge.slip}]);
+}
+
+/** A payment that the city has accepted takes the place of one given back. */
+async function reject(write: CityWrite, payment: Payment): Promise<void> {
+  await reopen(write, payment);
+  if (payment.refundedCents === 0 || payment.debtIds.length === 0) return;
+  const kept = await write.tx
+    .select()
+    .from(payments)
+    .where(
+      and(
+        eq(payments.ibgeCode, payment.ibgeCode),
+        eq(payments.state, 'accepted'),
+        arrayOverlaps(payments.debtIds, payment.debtIds),
+      ),
+    )
+    .orderBy(payments.paidAt, payments.id);
+  for (const other of kept) await accept(write, other);
+  await publish(write, kept);
 }
 
 export function resolveReview(
@@ -53,7 +72,7 @@ export function resolveReview(
       .for('update');
     if (!open) throw new SetupError(`No payment ${paymentId} is under review.`);
     const payment = {...open, state: decision, note, resolvedAt: write.now};
-    await savePayment(write, payment);
+    await savePayments(write, [payment]);
     await (decision === 'accepted' ? accept : reopen)(write, payment);
     await publish(write, [payment]);
   });

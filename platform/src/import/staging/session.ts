@@ -40,10 +40,12 @@ export function inSession<Result>(
 ): Promise<Result> {
   return context.db.transaction(async db => {
     // Compiling these one-off statements, or sampling 30,000 staged rows for
-    // their plans, takes longer than it saves.
+    // their plans, takes longer than it saves. Each look-up of a debt's payments
+    // reads the whole of their index's pending list, so that is kept short.
     await db.execute(sql`select
       set_config('work_mem', '128MB', true), set_config('jit', 'off', true),
       set_config('default_statistics_target', '10', true),
+      set_config('gin_pending_list_limit', '64kB', true),
       pg_advisory_xact_lock(hashtext('import'), ${ibgeCode}::int)`);
     // Drizzle has no COPY, so that goes to the transaction's own connection.
     const {client} = db._.session as unknown as {client: never};
