@@ -73,7 +73,7 @@ export function resolveReview(
     if (!open) throw new SetupError(`No payment ${paymentId} is under review.`);
     const payment = {...open, state: decision, note, resolvedAt: write.now};
     await savePayments(write, [payment]);
-    await (decision === 'accepted' ? accept : reopen)(write, payment);
+    await (decision === 'accepted' ? accept : reject)(write, payment);
     await publish(write, [payment]);
   });
 }
