@@ -14,7 +14,7 @@ export interface Page {
 
 const styles = new Html(`<style>${STYLES}</style>`);
 
-export function renderPage({title, lead, head, body}: Page): string {
+function renderPage({title, lead, head, body}: Page): string {
   return html`<!doctype html>
     <html lang="pt-BR">
       <head>
