@@ -5,5 +5,5 @@ import {subsetFonts} from './subset-fonts.mjs';
 await subsetFonts(new URL('../src/generated/fonts/', import.meta.url));
 await bundlePdf({
   script: new URL('../public/dist/pdf.js', import.meta.url),
-  page: new URL('../src/generated/pdf.html', import.meta.url),
+  packed: new URL('../src/generated/pdf.bin', import.meta.url),
 });

@@ -22,6 +22,10 @@ const TEXT_RANGES = [
   [0x2212, 0x2212],
 ];
 
+// What text gets by default, and tabular figures. The rest are alternative
+// letter shapes that nothing asks for.
+const FEATURES = 'calt ccmp kern liga locl mark mkmk tnum'.split(' ');
+
 function codePointsIn([first, last]) {
   return Array.from({length: last - first + 1}, (_, index) => first + index);
 }
@@ -46,7 +50,10 @@ export async function subsetFonts(folder) {
   const text = TEXT_RANGES.flatMap(codePointsIn);
   for (const [name, weight] of Object.entries(INTER)) {
     const source = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
-    await write(`${name}.ttf`, await subset(source, text));
+    await write(
+      `${name}.ttf`,
+      await subset(source, text, {keepFeatures: FEATURES, noHinting: true}),
+    );
   }
 
   const glyphs = usedGlyphs();

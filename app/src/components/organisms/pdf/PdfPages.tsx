@@ -4,19 +4,12 @@ import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {WebView} from 'react-native-webview';
 import {Spinner} from '../../atoms/Spinner';
 import type {PagesProps} from './pages-props';
+import {scriptToDraw, viewerPage} from './viewer-page';
 
 async function readViewerPage(): Promise<string> {
-  const asset = Asset.fromModule(require('../../../generated/pdf.html'));
+  const asset = Asset.fromModule(require('../../../generated/pdf.bin'));
   const {localUri, uri} = await asset.downloadAsync();
-  return new File(localUri ?? uri).text();
-}
-
-function scriptToDraw(bytes: Uint8Array): string {
-  let binary = '';
-  for (const byte of bytes) binary += String.fromCharCode(byte);
-  return `drawPdf(document.body, Uint8Array.from(atob('${btoa(binary)}'), c => c.charCodeAt(0)))
-    .then(() => 'drawn', () => 'failed')
-    .then(outcome => ReactNativeWebView.postMessage(outcome)); true;`;
+  return viewerPage(await new File(localUri ?? uri).base64());
 }
 
 /** Android's WebView cannot show a PDF, so pdf.js draws it, with no network. */
