@@ -2,9 +2,9 @@ import {createHash} from 'node:crypto';
 import {existsSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {brotliCompressSync, constants, gzipSync} from 'node:zlib';
 import {build} from 'esbuild';
 import manifest from '../package.json';
+import {compressWebFiles} from './compress';
 import {run} from './run';
 
 const NOT_SOURCE =
@@ -36,17 +36,6 @@ async function buildIfStale(
   await make();
   mkdirSync('.cache', {recursive: true});
   writeFileSync(stamp, digest);
-}
-
-function compressWebFiles(folder: string): void {
-  const names = readdirSync(folder, {recursive: true, encoding: 'utf8'});
-  for (const name of names.filter(name => /\.(m?js|html|ttf)$/.test(name))) {
-    const path = join(folder, name);
-    const content = readFileSync(path);
-    const params = {[constants.BROTLI_PARAM_QUALITY]: 9};
-    writeFileSync(`${path}.gz`, gzipSync(content));
-    writeFileSync(`${path}.br`, brotliCompressSync(content, {params}));
-  }
 }
 
 await buildIfStale('app/dist/web', ['app', 'core', 'scripts'], () => {
