@@ -18,7 +18,7 @@ if (!/^\d{1,15}$/.test(given)) {
   );
   process.exit(1);
 }
-console.log(`Seed ${given}. This takes about ten minutes.`);
+console.log(`Seed ${given}. This takes about six minutes.`);
 const report = await runFaults({
   seed: Number(given),
   rounds: ROUNDS,

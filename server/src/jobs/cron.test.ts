@@ -7,7 +7,7 @@ import {startRig} from '../sync/testing/rig';
 import {createJobs} from './jobs';
 
 const CUT_CONNECTIONS = `
-  select pg_terminate_backend(pid) from pg_stat_activity
+  select pg_terminate_backend(pid, 30000) from pg_stat_activity
   where datname = current_database() and pid <> pg_backend_pid()`;
 
 test.runIf(onPostgres)(
