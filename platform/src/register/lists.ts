@@ -1,5 +1,11 @@
+import {rowsOf} from '@guiche/kit/database/types';
 import {and, eq, not, sql} from 'drizzle-orm';
-import {isoOrNull, within, type Lister} from '../connector/reading';
+import {
+  isoOrNull,
+  within,
+  type Lister,
+  type Reading,
+} from '../connector/reading';
 import {documentsOf, heldRelationships, taxpayerAmong} from '../people/viewer';
 import {debts, offers, relationships} from './tables';
 
@@ -39,19 +45,36 @@ export const listRelationships: Lister<'relationships'> = async (
   }));
 };
 
-export const listDebts: Lister<'debts'> = async ({db, viewer}, slice) => {
+export const MANY_RELATIONSHIPS = 1000;
+
+async function holdsMany({db, viewer}: Reading): Promise<boolean> {
+  const [held] = await rowsOf<{count: number}>(
+    db,
+    sql`select cardinality(${heldRelationships(viewer)}) as count`,
+  );
+  return (held?.count ?? 0) > MANY_RELATIONSHIPS;
+}
+
+/**
+ * Most people's debts are gathered and sorted. That would be done anew for each
+ * of a great owner's pages, so those walk the city's ids, once in all.
+ */
+export const listDebts: Lister<'debts'> = async (reading, slice) => {
+  const {db, viewer} = reading;
+  const held = heldRelationships(viewer);
+  const walks = slice.cursor !== undefined && (await holdsMany(reading));
+  // Each way is written so that the planner cannot take the other.
+  const [isHeld, order] = walks
+    ? [
+        sql`(${debts.relationshipId} in (select unnest(${held}))) is true`,
+        debts.id,
+      ]
+    : [sql`${debts.relationshipId} = any(${held})`, sql`${debts.id} || ''`];
   const rows = await db
     .select()
     .from(debts)
-    .where(
-      and(
-        within(debts, viewer, slice),
-        not(debts.withdrawn),
-        sql`${debts.relationshipId} = any(${heldRelationships(viewer)})`,
-      ),
-    )
-    // An expression, or the planner may walk a million ids to find these few.
-    .orderBy(sql`${debts.id} || ''`)
+    .where(and(within(debts, viewer, slice), not(debts.withdrawn), isHeld))
+    .orderBy(order)
     .limit(slice.limit);
   return rows.map(row => ({...row, paidAt: isoOrNull(row.paidAt)}));
 };
