@@ -1,3 +1,4 @@
+import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vitest/config';
 
 const withDatabase = ['{server,platform}/src/**/*.test.ts'];
@@ -29,6 +30,9 @@ export default defineConfig({
         },
       },
       {
+        resolve: {
+          alias: {'@': fileURLToPath(new URL('app/src', import.meta.url))},
+        },
         test: {
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],

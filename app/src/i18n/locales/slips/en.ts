@@ -152,7 +152,7 @@ export const en: Translation<typeof pt> = {
     replace: 'Replace with a new one',
   },
   issue: {
-    offline: 'You are offline. Connect to the internet to issue a slip.',
+    offline: 'Go online to issue a slip.',
     failed: 'Could not issue the slip',
     advice: {
       retry: 'Trying again does not create a second slip.',

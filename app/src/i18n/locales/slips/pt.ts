@@ -149,7 +149,7 @@ export const pt = {
     replace: 'Substituir por uma nova',
   },
   issue: {
-    offline: 'Sem conexão. Conecte-se à internet para emitir a guia.',
+    offline: 'Conecte-se para emitir a guia.',
     failed: 'Não foi possível emitir a guia',
     advice: {
       retry: 'Tentar de novo não cria uma segunda guia.',
