@@ -7,6 +7,8 @@ const IN_WORDS: Record<string, string> = {
   too_long: 'is too long',
   invalid: 'is not valid',
   email_invalid: 'is not an e-mail address',
+  'Invalid ISO date': 'is not a date such as 2027-01-31',
+  'Invalid ISO datetime': 'is not a time such as 2027-01-31T14:30:00-03:00',
 };
 
 /** The parsed input, or its first fault with the field that holds it. */

@@ -235,3 +235,10 @@ test('a workbook above the limit is refused unread', async () => {
     expect.stringMatching(/larger than 10 MB/),
   ]);
 });
+
+test('a row of totals is named as such', async () => {
+  const lines = [HEADER, 'A;1;ISS;5,00;31/01/2027;pendente', 'Total;;;5,00;;'];
+  expect(await hall.problemsOf(hall.loadCsv(lines))).toEqual([
+    'f.csv, row 3: looks like a row of totals. Remove it.',
+  ]);
+});

@@ -25,6 +25,12 @@ export async function readJsonLines(
   let empty = true;
   for await (const lines of readLines(file)) {
     for (const {text, row} of lines) {
+      if (empty && text.trimStart().startsWith('[')) {
+        throw refusal(
+          origin,
+          'is a JSON array. Write one object on each line.',
+        );
+      }
       empty = false;
       try {
         let given = objectOf(text);

@@ -144,3 +144,16 @@ test.each([
     expect.stringMatching(why),
   ]);
 });
+
+test.each([
+  ['[\n{"type": "person"}\n]', /^f.jsonl: is a JSON array/],
+  [
+    '{"type": "payment", "debtId": "A", "amountCents": 1, "paidAt": "2027-01-10 12:00"}',
+    /"paidAt": is not a time such as 2027-01-31T14:30:00-03:00/,
+  ],
+])('%j is refused with the form to use', async (text, why) => {
+  const file = await hall.file('f.jsonl', text);
+  expect(await hall.problemsOf(hall.load(file))).toEqual([
+    expect.stringMatching(why),
+  ]);
+});

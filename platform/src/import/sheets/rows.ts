@@ -8,6 +8,7 @@ import {LAYOUTS, type BoundColumn, type Header} from './header';
 const FAILED_FORMULA =
   /^#(N\/[AD]|NULL!|NULO!|DIV\/0!|VALUE!|VALOR!|REF!|NAME\?|NOME\?|N[UÚ]M!|FORMULA!|##+)$/;
 const NOTHING = /^(NULL|\\N)$/i;
+const TOTALS = /^\s*((sub)?tota(l|is)|soma)( geral)?:?\s*$/i;
 
 function isEmpty(cell: Cell | null | undefined): boolean {
   return typeof cell === 'string' ? isBlank(cell) : (cell ?? null) === null;
@@ -15,6 +16,12 @@ function isEmpty(cell: Cell | null | undefined): boolean {
 
 export function isEmptyRow(row: Row): boolean {
   return row.every(isEmpty);
+}
+
+/** Only asked of a row that cannot be read, as "Total" may be someone's name. */
+function refuseIfTotals(cells: Row): void {
+  if (!TOTALS.test(String(cells.find(cell => !isEmpty(cell))))) return;
+  throw new Unreadable('looks like a row of totals. Remove it.');
 }
 
 function contentOf(cell: Cell | null | undefined): Cell | null {
@@ -83,6 +90,7 @@ export class RowReader {
         if (value !== '') values[column.field] = value;
         else if (column.required) throw new Unreadable('is empty.');
       } catch (error) {
+        refuseIfTotals(cells);
         this.report(error, row, column.field);
         sound = false;
       }
