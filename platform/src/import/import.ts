@@ -4,7 +4,6 @@ import {sql} from 'drizzle-orm';
 import {lockRegister, writeCity, type CityWrite} from '../cities/write';
 import type {PlatformContext} from '../context';
 import {applyStaged, type Applied} from './apply/apply';
-import {hasLaterFullImport} from './apply/history';
 import {isUnusual} from './apply/withdraw';
 import type {Reading} from './intake';
 import {ImportRefused, Problems} from './problems';
@@ -13,7 +12,7 @@ import {readMapping} from './sheets/mapping';
 import {REGISTER_KINDS, staged} from './staging/layout';
 import {dropRepeats} from './staging/repeats';
 import {inSession, type Session} from './staging/session';
-import {Shortcut} from './staging/shortcut';
+import {openShortcut} from './staging/shortcut';
 import {Stage} from './staging/stage';
 import type {DateOrder} from './values/calendar';
 
@@ -66,9 +65,7 @@ async function stageFiles(
   const {ibgeCode, asOf, files, dateOrder, mappingFile, onProgress} = request;
   const {db} = session;
   const {timeZone} = city.settings;
-  const shortcut = new Shortcut(session, {ibgeCode, asOf, version});
-  // The new debts of such a file are saved as withdrawn, which staging does.
-  if (await hasLaterFullImport(db, request, 'debts')) shortcut.open = false;
+  const shortcut = await openShortcut(session, {ibgeCode, asOf, version});
   const intake = new Stage(session, shortcut, {timeZone, now});
   const problems = new Problems();
   const mapping = mappingFile ? await readMapping(mappingFile) : new Map();

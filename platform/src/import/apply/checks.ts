@@ -98,7 +98,7 @@ async function checkLeadingZeros(
 ): Promise<void> {
   const {tx, city} = applying.write;
   const stored = sql`${KINDS[kind].table} stored
-    where stored.ibge_code = ${city.ibgeCode} and ${storedBefore(applying)}`;
+    where stored.ibge_code = ${city.ibgeCode} and ${storedBefore(applying, kind)}`;
   const newNumbers = sql`
     select origin, file_row, id as value from ${staged(kind)} given
     where id ~ '^[0-9]+$'

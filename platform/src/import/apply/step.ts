@@ -2,6 +2,7 @@ import type {Day} from '@guiche/core/dates/day';
 import type {Db} from '@guiche/kit/database/types';
 import {sql, type SQL} from 'drizzle-orm';
 import type {CityWrite} from '../../cities/write';
+import type {RegisterKind} from '../../register/records';
 import type {Problems} from '../problems';
 import type {Stage} from '../staging/stage';
 
@@ -16,8 +17,11 @@ export interface Applying {
 }
 
 /** Leaves out of a table the rows that this import saved while reading. */
-export function storedBefore({stage}: Applying): SQL {
-  return sql`version <> ${stage.shortcut.stamp.version}`;
+export function storedBefore({stage}: Applying, kind: RegisterKind): SQL {
+  const {first, stamp} = stage.shortcut;
+  return kind === 'debts' && first
+    ? sql`false`
+    : sql`version <> ${stamp.version}`;
 }
 
 /**

@@ -38,7 +38,7 @@ export async function countWithdrawable(
     write.tx,
     sql`select count(*)::int from ${KINDS[kind].table}
       where ibge_code = ${write.city.ibgeCode} and ${live}
-        and ${storedBefore(applying)}`,
+        and ${storedBefore(applying, kind)}`,
   );
   return found?.count ?? 0;
 }

@@ -1,6 +1,8 @@
 import type {Day} from '@guiche/core/dates/day';
-import {sql, type SQL} from 'drizzle-orm';
+import {eq, sql, type SQL} from 'drizzle-orm';
 import {sourceColumnsOf} from '../../register/kinds';
+import {debts} from '../../register/tables';
+import {hasLaterFullImport} from '../apply/history';
 import {NEWLINE, TAB} from './copy-text';
 import type {Batch} from './pile';
 import type {Session} from './session';
@@ -52,11 +54,13 @@ function split(
 /** Copies debts straight into their table, for as long as all are new. */
 export class Shortcut {
   saved = 0;
-  open = true;
 
   constructor(
     private readonly session: Session,
     readonly stamp: Stamp,
+    public open: boolean,
+    /** The city had no debts when this import began. */
+    readonly first: boolean,
   ) {}
 
   /** Readies a batch. Its saving says false, and closes, if it saved nothing. */
@@ -97,4 +101,20 @@ export class Shortcut {
         where ibge_code = ${this.stamp.ibgeCode} and id = given.id)
       where ${IS_STUB} and id in (select id from ${this.unsaved()} later)`);
   }
+}
+
+export async function openShortcut(
+  session: Session,
+  stamp: Stamp,
+): Promise<Shortcut> {
+  const {db} = session;
+  // The new debts of such a file are saved as withdrawn, which staging does.
+  const outdated = await hasLaterFullImport(db, stamp, 'debts');
+  const [stored] = await db
+    .select({id: debts.id})
+    .from(debts)
+    .where(eq(debts.ibgeCode, stamp.ibgeCode))
+    .orderBy(debts.id)
+    .limit(1);
+  return new Shortcut(session, stamp, !outdated, !stored);
 }
