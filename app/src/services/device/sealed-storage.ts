@@ -5,13 +5,17 @@ import {
   AESEncryptionKey,
   AESSealedData,
 } from 'expo-crypto';
+import {
+  isFirstRow,
+  readLongValue,
+  removeLongValue,
+  writeLongValue,
+} from './long-values';
 import {secureStorage} from './secure-storage';
 import type {SealedStorage} from './storage';
 
 const KEY_NAME = 'cache-key';
 const PREFIX = 'sealed/';
-// Android cannot read back a row over 2 MB.
-const LONGEST_VALUE = 2_000_000;
 
 const encode = (text: string) => new TextEncoder().encode(text);
 
@@ -43,7 +47,7 @@ export function openSealedStorage(): SealedStorage {
 
   return {
     async getItem(name) {
-      const stored = await AsyncStorage.getItem(PREFIX + name);
+      const stored = await readLongValue(PREFIX + name);
       if (stored === null) return null;
       const bytes = await aesDecryptAsync(
         AESSealedData.fromCombined(bytesOf(stored)),
@@ -56,13 +60,13 @@ export function openSealedStorage(): SealedStorage {
       const sealed = await aesEncryptAsync(encode(text), await currentKey(), {
         additionalData: encode(name),
       });
-      const stored = await sealed.combined('base64');
-      if (stored.length > LONGEST_VALUE) throw new Error('Too large to cache');
-      await AsyncStorage.setItem(PREFIX + name, stored);
+      await writeLongValue(PREFIX + name, await sealed.combined('base64'));
     },
-    removeItem: name => AsyncStorage.removeItem(PREFIX + name),
+    removeItem: name => removeLongValue(PREFIX + name),
     async keys() {
-      return (await storedNames()).map(name => name.slice(PREFIX.length));
+      return (await storedNames())
+        .filter(isFirstRow)
+        .map(name => name.slice(PREFIX.length));
     },
     async clear() {
       key = undefined;
