@@ -5,4 +5,6 @@ const EMPTY = require.resolve('metro-runtime/src/modules/empty-module.js');
 
 /** Tests run without the parts that a phone's bundle leaves out. */
 module.exports = (source, options) =>
-  isUnused(source, options.basedir) ? EMPTY : resolve(source, options);
+  isUnused(source, options.basedir, {dev: true})
+    ? EMPTY
+    : resolve(source, options);

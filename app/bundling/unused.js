@@ -43,11 +43,20 @@ const UNUSED_ON_PHONES = {
   'react-native-reanimated': [/^\.\.\/layoutReanimation\/web\b/],
 };
 
+const UNUSED_IN_RELEASES = {
+  // A check of its companion's version.
+  'react-native-reanimated': [/\/platform-specific\/workletsVersion\b/],
+};
+
 const PACKAGE = /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-function isUnused(source, importer, platform) {
+function isUnused(source, importer, {platform, dev}) {
   const [, name] = PACKAGE.exec(importer.replaceAll('\\', '/')) ?? [];
-  const lists = platform === 'web' ? [UNUSED] : [UNUSED, UNUSED_ON_PHONES];
+  const lists = [
+    UNUSED,
+    platform === 'web' ? {} : UNUSED_ON_PHONES,
+    dev ? {} : UNUSED_IN_RELEASES,
+  ];
   return lists.some(list => list[name]?.some(part => part.test(source)));
 }
 

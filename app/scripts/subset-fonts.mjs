@@ -52,7 +52,7 @@ export async function subsetFonts(folder) {
     const source = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
     await write(
       `${name}.ttf`,
-      await subset(source, text, {keepFeatures: FEATURES, noHinting: true}),
+      await subset(source, text, {keepFeatures: FEATURES}),
     );
   }
 
