@@ -60,8 +60,9 @@ const useStyles = makeStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
+    paddingHorizontal: space.xs,
   },
-  shared: {flexGrow: 1, minWidth: size.touch, paddingHorizontal: space.xs},
+  shared: {flexGrow: 1, minWidth: size.touch},
   indicator: {
     position: 'absolute',
     top: 0,
