@@ -18,10 +18,18 @@
       #root {
         display: flex;
       }
+      #splash {
+        flex: 1;
+        display: grid;
+        place-items: center;
+        background: #0d1b2a;
+        color: #fff;
+        font: 600 1.75rem sans-serif;
+      }
     </style>
   </head>
   <body>
     <noscript>Ative o JavaScript para usar o Guichê.</noscript>
-    <div id="root"></div>
+    <div id="root"><div id="splash">Guichê</div></div>
   </body>
 </html>

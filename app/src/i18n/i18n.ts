@@ -1,6 +1,6 @@
-import {getLocales} from 'expo-localization';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import {deviceLanguages} from '@/services/device/languages';
 import {resources} from './resources';
 
 export type Language = keyof typeof resources;
@@ -14,9 +14,7 @@ declare module 'i18next' {
 
 /** Portuguese, unless the phone puts English before it. */
 function systemLanguage(): Language {
-  const first = getLocales()
-    .map(locale => locale.languageCode)
-    .find(code => code === 'pt' || code === 'en');
+  const first = deviceLanguages().find(code => code === 'pt' || code === 'en');
   return first ?? 'pt';
 }
 
