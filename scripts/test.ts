@@ -1,6 +1,6 @@
 import {run} from './run';
 
-const SOURCES = 'core kit server platform cli app bench scripts'.split(' ');
+const SOURCES = 'core kit server platform cli app e2e bench scripts'.split(' ');
 
 run('prettier --check --log-level warn .');
 run('eslint --max-warnings 0 .');

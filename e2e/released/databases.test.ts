@@ -10,7 +10,7 @@ import {apiOf, openSocket} from '@guiche/server/sync/testing/phone';
 import {ACRE, CAMPINAS} from '@guiche/server/sync/testing/rig';
 import {readMigrationFiles} from 'drizzle-orm/migrator';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
-import {reportPix} from './bank';
+import {reportPix} from '@guiche/platform/testing/bank';
 import {restore} from './dump';
 import {fixturePath, listReleases, migrationsOf, SIDES} from './folders';
 import {startSystem} from './system';

@@ -11,7 +11,7 @@ import {ANA, BRUNO, CARLA} from '@guiche/platform/testing/records';
 import {newHandset} from '@guiche/server/accounts/testing/handset';
 import {PASSWORD} from '@guiche/server/sync/testing/phone';
 import {ACRE, CAMPINAS} from '@guiche/server/sync/testing/rig';
-import {reportPix} from '../bank';
+import {reportPix} from '@guiche/platform/testing/bank';
 import type {System} from '../system';
 import {recordsOf} from '../views';
 import {WEBHOOK_KEYS} from './cities';
@@ -65,7 +65,7 @@ export async function issueSlips(system: System, call: Call): Promise<void> {
   for (const {id: offerId, debtIds} of offers) {
     await call(issueSlip, {body: {debtIds, offerId}});
   }
-  const key = WEBHOOK_KEYS[ACRE];
+  const key = WEBHOOK_KEYS[ACRE] ?? '';
   await reportPix(system, key, await issue('paid'));
   await reportPix(system, key, {...(await issue('short')), amountCents: 7006});
 }

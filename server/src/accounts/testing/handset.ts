@@ -8,7 +8,10 @@ import type {Rig} from '../../sync/testing/rig';
 export const refused = (code: string) => expect.objectContaining({code});
 
 /** One installation of the app, which keeps the last token it was given. */
-export function newHandset(rig: Rig, origin = rig.server.origin) {
+export function newHandset(
+  rig: Pick<Rig, 'server' | 'mailbox'>,
+  origin = rig.server.origin,
+) {
   const headers: Record<string, string> = {'x-device-id': randomUUID()};
   const call: Call = async (route, input) => {
     const answer = await apiOf(origin, headers)(route, input);
