@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@/components/atoms/Card';
 import {EmptyState} from '@/components/molecules/EmptyState';
@@ -29,6 +29,8 @@ export function HomeScreen(): ReactElement {
   // Until the debts arrive, a total of zero would read as "you owe nothing".
   const failure = overview.count === 0 && list.error;
   const known = !list.loading && !failure && !list.unavailable;
+  // The total and the next bill are drawn first; what lies below follows.
+  const drawn = useDeferredValue(true, false);
 
   return (
     <TabScreen
@@ -50,7 +52,7 @@ export function HomeScreen(): ReactElement {
       {known && overview.bill && (
         <NextBill bill={overview.bill} offer={overview.offer} />
       )}
-      {linked && !list.loading && (
+      {drawn && linked && !list.loading && (
         <>
           <FavouriteCities />
           {known && <DebtChart overview={overview} />}
