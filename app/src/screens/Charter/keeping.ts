@@ -2,7 +2,7 @@ import type {CityCharter} from '@guiche/core/api/charter';
 import type {TextStorage} from '@/services/device/storage';
 import type {KeptCharter} from './slice';
 
-// Android reads no stored value over 2 MB, and holds 6 MB in all.
+// Small parts are each quick to decrypt and parse; the total spares the phone.
 const PART_CHARACTERS = 250_000;
 const ALL_CHARACTERS = 3_000_000;
 
