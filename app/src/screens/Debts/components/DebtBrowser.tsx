@@ -5,7 +5,12 @@ import {
   NO_FILTER,
 } from '@guiche/core/debts/filter';
 import {type DebtGroup, groupDebts} from '@guiche/core/debts/groups';
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Props as EmptyProps} from '@/components/molecules/EmptyState';
 import {CachedList} from '@/components/organisms/CachedList';
@@ -101,10 +106,12 @@ function Selectable(props: {
   children: ReactNode;
 }): ReactElement {
   const selection = useSelection();
+  // A first tick bars every other city's box; those follow it, in slices.
+  const listed = useDeferredValue(selection);
   return (
-    <SelectionContext value={selection}>
-      {props.children}
+    <>
+      <SelectionContext value={listed}>{props.children}</SelectionContext>
       <SelectionBar selection={selection} filter={props.filter} />
-    </SelectionContext>
+    </>
   );
 }

@@ -4,9 +4,9 @@ import {
   type ReactElement,
   type RefObject,
   use,
-  useDeferredValue,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '@/components/atoms/Icon';
@@ -14,7 +14,7 @@ import {Touchable} from '@/components/atoms/Touchable';
 import {SkipToFooter} from '@/components/molecules/SkipToFooter';
 import {makeStyles} from '@/theme/theme';
 import {size, space} from '@/theme/tokens';
-import {SelectionContext} from '../use-selection';
+import {type Selection, SelectionContext} from '../use-selection';
 
 interface Props {
   debt: Debt;
@@ -53,15 +53,18 @@ const Box = memo(function Box(props: {
 /** A box that cannot be ticked still answers a press, with the reason. */
 export function DebtCheckbox({debt, label}: Props): ReactElement | null {
   const selection = use(SelectionContext);
-  const checked = selection?.has(debt) ?? false;
-  // A first tick bars every other city's box; those can follow it.
-  const blocked = useDeferredValue(!selection?.admits(debt));
+  // A press shows at once, until the list's selection has caught up with it.
+  const [press, setPress] = useState<{on: Selection; checked: boolean}>();
   // Passed by reference, so that a tick redraws only the boxes that change.
   const toggle = useRef(() => {});
   useLayoutEffect(() => {
-    toggle.current = () => selection?.[checked ? 'remove' : 'add']([debt]);
+    if (!selection) return;
+    toggle.current = () =>
+      setPress({on: selection, checked: selection.toggle(debt)});
   });
   if (!selection) return null;
+  const checked = press?.on === selection ? press.checked : selection.has(debt);
+  const blocked = !selection.admits(debt);
   return (
     <Box label={label} checked={checked} blocked={blocked} toggle={toggle} />
   );
