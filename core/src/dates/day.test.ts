@@ -1,5 +1,5 @@
 import {afterEach, describe, expect, test, vi} from 'vitest';
-import {addDays, dayIn, daysBetween, formatDay} from './day';
+import {addDays, clockIn, dayIn, daysBetween, formatDay} from './day';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -34,4 +34,19 @@ describe.for([
     }
     expect(formatDay('2027-02-10')).toBe('10/02/2027');
   });
+});
+
+test('every zone has the day that its clock shows, at every hour', () => {
+  for (const zone of Intl.supportedValuesOf('timeZone')) {
+    const instants = [0, 6].flatMap(month =>
+      Array.from(
+        {length: 24},
+        (_, hour) => new Date(Date.UTC(2027, month, 31, hour)),
+      ),
+    );
+    expect(
+      instants.map(instant => dayIn(zone, instant)),
+      zone,
+    ).toEqual(instants.map(instant => clockIn(zone, instant).day));
+  }
 });

@@ -43,6 +43,11 @@ export function clockIn(
 
 /** The day that an instant falls on in a municipality's time zone. */
 export function dayIn(timeZone: string, instant: Date): Day {
+  // The Americas are 0 to 10 hours behind UTC, so from then on they share its
+  // day. Starting Intl takes a tenth of the app's start.
+  if (timeZone.startsWith('America/') && instant.getUTCHours() >= 10) {
+    return instant.toISOString().slice(0, 10);
+  }
   return clockIn(timeZone, instant).day;
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {day} from '../contract/fields';
-import {dayIn} from '../dates/day';
+import {clockIn} from '../dates/day';
 
 export const CITY_SERVICES = [
   'debts',
@@ -21,7 +21,7 @@ export type CertificateType = (typeof CERTIFICATE_TYPES)[number];
 
 function isTimeZone(timeZone: string): boolean {
   try {
-    dayIn(timeZone, new Date(0));
+    clockIn(timeZone, new Date());
     return true;
   } catch {
     return false;
