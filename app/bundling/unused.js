@@ -43,6 +43,15 @@ const UNUSED_ON_PHONES = {
   'react-native-reanimated': [/^\.\.\/layoutReanimation\/web\b/],
 };
 
+const UNUSED_IN_BROWSERS = {
+  // Animated lists and images, which would load every kind of list at start.
+  'react-native-web': [
+    /^\.\/components\/Animated(FlatList|SectionList|ScrollView|Image)$/,
+  ],
+  // Screens draw their own headers.
+  '@react-navigation/elements': [/^\.\/Header\/Header\.js$/],
+};
+
 const UNUSED_IN_RELEASES = {
   // A check of its companion's version.
   'react-native-reanimated': [/\/platform-specific\/workletsVersion\b/],
@@ -54,7 +63,7 @@ function isUnused(source, importer, {platform, dev}) {
   const [, name] = PACKAGE.exec(importer.replaceAll('\\', '/')) ?? [];
   const lists = [
     UNUSED,
-    platform === 'web' ? {} : UNUSED_ON_PHONES,
+    platform === 'web' ? UNUSED_IN_BROWSERS : UNUSED_ON_PHONES,
     dev ? {} : UNUSED_IN_RELEASES,
   ];
   return lists.some(list => list[name]?.some(part => part.test(source)));
