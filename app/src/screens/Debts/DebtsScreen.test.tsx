@@ -1,5 +1,5 @@
 import {issueSlip} from '@guiche/core/api/slips';
-import {screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {aDebt, aLink, aSlip} from '@/testing/fixtures';
 import {renderScreen} from '@/testing/render-screen';
 import {DebtScreen} from './DebtScreen';
@@ -26,6 +26,43 @@ test('the selection adds up and stays within one city', async () => {
   expect(backend.callsTo(issueSlip)).toMatchObject([
     {body: {debtIds: [debts[0].id, debts[1].id]}},
   ]);
+});
+
+/** A busy phone delivers waiting touches together, before it draws any of them. */
+const pressTogether = (...targets) =>
+  act(async () => targets.forEach(target => fireEvent.press(target)));
+
+async function renderWithFirstTicked() {
+  const debts = ['Primeira', 'Segunda'].map(description =>
+    aDebt({description}),
+  );
+  const {backend} = await renderScreen(DebtsScreen, {
+    records: {debts},
+    answers: backend => backend.answer(issueSlip, () => aSlip()),
+  });
+  await userEvent.press(box('Primeira'));
+  return {debts, backend};
+}
+
+test('ticks not yet drawn count for the slip', async () => {
+  const {debts, backend} = await renderWithFirstTicked();
+  await pressTogether(box('Segunda'), box('Primeira'), issue());
+  expect(box('Primeira')).not.toBeChecked();
+  expect(backend.callsTo(issueSlip)).toMatchObject([
+    {body: {debtIds: [debts[1].id]}},
+  ]);
+});
+
+test('no slip is asked for just after the last tick is taken back', async () => {
+  const {backend} = await renderWithFirstTicked();
+  await pressTogether(box('Primeira'), issue());
+  expect(backend.callsTo(issueSlip)).toEqual([]);
+});
+
+test('clearing also takes a tick not yet drawn', async () => {
+  await renderWithFirstTicked();
+  await pressTogether(box('Segunda'), screen.getByLabelText('Limpar seleção'));
+  expect(box('Segunda')).not.toBeChecked();
 });
 
 test('offline, debts show with their age and cannot be issued', async () => {

@@ -5,23 +5,18 @@ import {
   NO_FILTER,
 } from '@guiche/core/debts/filter';
 import {type DebtGroup, groupDebts} from '@guiche/core/debts/groups';
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useMemo,
-} from 'react';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Props as EmptyProps} from '@/components/molecules/EmptyState';
 import {CachedList} from '@/components/organisms/CachedList';
 import {useAppSelector} from '@/hooks/store';
 import {selectRecords} from '@/store/records/selectors';
 import {selectLedger} from '../selectors';
-import {SelectionContext, useSelection} from '../use-selection';
 import {DebtCard} from './DebtCard';
 import {DebtFilters} from './DebtFilters';
 import {GroupHeader} from './GroupHeader';
 import {SelectionBar} from './SelectionBar';
+import {SelectionProvider} from './SelectionProvider';
 
 interface Props {
   /** The city that the whole screen is about. */
@@ -75,7 +70,7 @@ export function DebtBrowser(props: Props): ReactElement {
       };
 
   return (
-    <Selectable filter={filter}>
+    <SelectionProvider>
       <CachedList
         collection="debts"
         municipalityId={municipalityId ?? filter.municipalityId ?? undefined}
@@ -96,22 +91,7 @@ export function DebtBrowser(props: Props): ReactElement {
           </>
         }
       />
-    </Selectable>
-  );
-}
-
-/** Holds the selection below the list's owner, so a tick leaves the list alone. */
-function Selectable(props: {
-  filter: Partial<DebtFilter>;
-  children: ReactNode;
-}): ReactElement {
-  const selection = useSelection();
-  // A first tick bars every other city's box; those follow it, in slices.
-  const listed = useDeferredValue(selection);
-  return (
-    <>
-      <SelectionContext value={listed}>{props.children}</SelectionContext>
-      <SelectionBar selection={selection} filter={props.filter} />
-    </>
+      <SelectionBar filter={filter} />
+    </SelectionProvider>
   );
 }

@@ -1,33 +1,22 @@
 import type {Debt} from '@guiche/core/api/records';
-import {
-  memo,
-  type ReactElement,
-  type RefObject,
-  use,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import {memo, type ReactElement, use} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '@/components/atoms/Icon';
 import {Touchable} from '@/components/atoms/Touchable';
 import {SkipToFooter} from '@/components/molecules/SkipToFooter';
 import {makeStyles} from '@/theme/theme';
 import {size, space} from '@/theme/tokens';
-import {type Selection, SelectionContext} from '../use-selection';
+import {AdmitsContext, useSelected, useSelection} from '../use-selection';
 
 interface Props {
   debt: Debt;
   label: string;
 }
 
-const Box = memo(function Box(props: {
-  label: string;
-  checked: boolean;
-  blocked: boolean;
-  toggle: RefObject<() => void>;
-}) {
-  const {label, checked, blocked, toggle} = props;
+const Box = memo(function Box(props: Props & {blocked: boolean}) {
+  const {debt, label, blocked} = props;
+  const selection = useSelection();
+  const checked = useSelected(({has}) => has(debt));
   const {t} = useTranslation('debts');
   const styles = useStyles();
   const unticked = blocked ? 'block' : 'check-box-outline-blank';
@@ -38,7 +27,9 @@ const Box = memo(function Box(props: {
         label={t('selection.select', {debt: label})}
         checked={checked}
         feedback="tint"
-        onPress={() => toggle.current()}
+        onPress={() =>
+          selection[selection.has(debt) ? 'remove' : 'add']([debt])
+        }
         style={[styles.box, checked && styles.checked]}>
         <Icon
           name={checked ? 'check-box' : unticked}
@@ -51,23 +42,9 @@ const Box = memo(function Box(props: {
 });
 
 /** A box that cannot be ticked still answers a press, with the reason. */
-export function DebtCheckbox({debt, label}: Props): ReactElement | null {
-  const selection = use(SelectionContext);
-  // A press shows at once, until the list's selection has caught up with it.
-  const [press, setPress] = useState<{on: Selection; checked: boolean}>();
-  // Passed by reference, so that a tick redraws only the boxes that change.
-  const toggle = useRef(() => {});
-  useLayoutEffect(() => {
-    if (!selection) return;
-    toggle.current = () =>
-      setPress({on: selection, checked: selection.toggle(debt)});
-  });
-  if (!selection) return null;
-  const checked = press?.on === selection ? press.checked : selection.has(debt);
-  const blocked = !selection.admits(debt);
-  return (
-    <Box label={label} checked={checked} blocked={blocked} toggle={toggle} />
-  );
+export function DebtCheckbox(props: Props): ReactElement {
+  const admits = use(AdmitsContext);
+  return <Box {...props} blocked={!admits(props.debt)} />;
 }
 
 const useStyles = makeStyles(({colors, cramped}) => ({

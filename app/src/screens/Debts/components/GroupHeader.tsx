@@ -1,7 +1,7 @@
 import {isPayable} from '@guiche/core/debts/calendar';
 import type {DebtGroup} from '@guiche/core/debts/groups';
 import {formatCents} from '@guiche/core/money/cents';
-import {memo, use, useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Stack} from '@/components/atoms/Stack';
@@ -11,7 +11,7 @@ import {useAppSelector} from '@/hooks/store';
 import {dotted, formatMonth} from '@/i18n/format';
 import {selectTodayByCity} from '@/store/clock/selectors';
 import {space} from '@/theme/tokens';
-import {SelectionContext} from '../use-selection';
+import {useSelected, useSelection} from '../use-selection';
 
 export const GroupHeader = memo(function GroupHeader({
   group,
@@ -19,7 +19,7 @@ export const GroupHeader = memo(function GroupHeader({
   group: DebtGroup;
 }) {
   const {t} = useTranslation('debts');
-  const selection = use(SelectionContext);
+  const selection = useSelection();
   const calendar = useAppSelector(selectTodayByCity);
   // "Select all" is offered only when all of them can share a slip.
   const together = useMemo(() => {
@@ -30,7 +30,7 @@ export const GroupHeader = memo(function GroupHeader({
   const {standing, debts, amountCents} = group;
   const title =
     standing === 'pending' ? formatMonth(group.id) : t(`status.${standing}`);
-  const verb = selection && together.every(selection.has) ? 'remove' : 'add';
+  const verb = useSelected(({has}) => together.every(has)) ? 'remove' : 'add';
 
   return (
     <Stack row wrap justify="space-between" style={styles.header}>
@@ -45,7 +45,7 @@ export const GroupHeader = memo(function GroupHeader({
           {dotted(t('count', {count: debts.length}), formatCents(amountCents))}
         </Text>
       </Stack>
-      {selection && together.length > 1 && (
+      {together.length > 1 && (
         <TextAction
           label={t(`selection.${verb}All`)}
           spokenLabel={`${t(`selection.${verb}All`)}: ${title}`}

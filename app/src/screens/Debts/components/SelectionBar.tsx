@@ -15,22 +15,27 @@ import {dotted} from '@/i18n/format';
 import {useIssueSlip} from '@/screens/Slips/use-issue-slip';
 import {BAR_TEXT_SCALE, space} from '@/theme/tokens';
 import {selectLedger} from '../selectors';
-import type {Selection} from '../use-selection';
+import {useSelected, useSelection} from '../use-selection';
 
 interface Props {
-  selection: Selection;
   filter: Partial<DebtFilter>;
 }
 
-export function SelectionBar({selection, filter}: Props): ReactElement {
+export function SelectionBar({filter}: Props): ReactElement {
   const {t} = useTranslation('debts');
   const {issue, issuing, disabledReason, dialog} = useIssueSlip();
-  const {debts} = selection;
+  const selection = useSelection();
+  const debts = useSelected(({debts}) => debts());
   const ledger = useAppSelector(selectLedger);
   const city = useCityLabel(debts[0]?.municipalityId ?? '');
   const hidden = debts.length - filterDebts(debts, filter, ledger).length;
   // The bar comes just after the first tick, but its sum is never behind.
   const any = useDeferredValue(debts.length > 0) && debts.length > 0;
+
+  function issueSelected(): void {
+    const debtIds = selection.debts().map(debt => debt.id);
+    if (debtIds.length > 0) void issue({debtIds});
+  }
 
   return (
     <>
@@ -61,7 +66,7 @@ export function SelectionBar({selection, filter}: Props): ReactElement {
                   icon="close"
                   tone="secondary"
                   label={t('selection.clear')}
-                  onPress={() => selection.remove(debts)}
+                  onPress={() => selection.remove(selection.debts())}
                 />
               </Stack>
             </Stack>
@@ -71,7 +76,7 @@ export function SelectionBar({selection, filter}: Props): ReactElement {
             label={t('issue')}
             busy={issuing}
             disabled={!!disabledReason}
-            onPress={() => issue({debtIds: debts.map(debt => debt.id)})}
+            onPress={issueSelected}
           />
           {!!disabledReason && (
             <Text
