@@ -3,7 +3,7 @@ import {ACRE, CAMPINAS} from '@guiche/server/sync/testing/rig';
 import {expect, onTestFinished, test} from 'vitest';
 import {heading, press} from '../support/account-screens';
 import {useAccountSystem} from '../support/account-system';
-import {accessibilityFaults} from '../support/browser';
+import {accessibilityFaults, PHONE} from '../support/browser';
 import {debtBox, labelsOf, openTab, pick} from '../support/debt-screens';
 
 const system = useAccountSystem();
@@ -132,4 +132,19 @@ test('with one city unreachable, Home says so and the other still issues', async
     .getByRole('button', {name: /^Copiar/})
     .first()
     .waitFor();
+});
+
+test('a long list fills the screen and the next one with no further touch', async () => {
+  const citizen = await newPhone(system.rig());
+  const debts = Array.from({length: 80}, (_, at) => citizen.debt(`Taxa ${at}`));
+  await system.rig().write({debts});
+  await citizen.link();
+  const page = await system.signIn(citizen);
+  // Chromium can withhold idle callbacks until the next touch; here it always does.
+  await page.addInitScript('window.requestIdleCallback = () => 0');
+  await page.reload();
+  await openTab(page, 'Débitos');
+  await expect
+    .poll(async () => (await debtBox(page).last().boundingBox()).y)
+    .toBeGreaterThan(2 * PHONE.height);
 });
