@@ -1,4 +1,5 @@
 import {issueSlip} from '@guiche/core/api/slips';
+import {MAX_DEBTS_PER_SLIP} from '@guiche/core/records/taxes';
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {aDebt, aLink, aSlip} from '@/testing/fixtures';
 import {renderScreen} from '@/testing/render-screen';
@@ -63,6 +64,19 @@ test('clearing also takes a tick not yet drawn', async () => {
   await renderWithFirstTicked();
   await pressTogether(box('Segunda'), screen.getByLabelText('Limpar seleção'));
   expect(box('Segunda')).not.toBeChecked();
+});
+
+test('"select all" stops at what a slip holds, and says so', async () => {
+  const debts = Array.from({length: MAX_DEBTS_PER_SLIP + 1}, () => aDebt());
+  const {backend} = await renderScreen(DebtsScreen, {
+    records: {debts},
+    answers: backend => backend.answer(issueSlip, () => aSlip()),
+  });
+  await userEvent.press(screen.getByLabelText(/^Marcar todos/));
+  expect(screen.getByText(/^Uma guia reúne até 500/)).toBeOnTheScreen();
+  expect(screen.getByText(/^500 selecionados/)).toBeOnTheScreen();
+  await userEvent.press(issue());
+  expect(backend.callsTo(issueSlip)[0].body.debtIds).toHaveLength(500);
 });
 
 test('offline, debts show with their age and cannot be issued', async () => {
