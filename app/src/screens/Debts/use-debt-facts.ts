@@ -32,16 +32,24 @@ export function instalmentOf(debt: Debt, t: T): string | null {
   return total ? t('instalmentOf', {number, total}) : t('instalment', {number});
 }
 
+const wordsOf = (text: string): string[] => fold(text).split(/[^a-z0-9]+/);
+
+/** Null when the description says it already. */
+export function unsaidInstalmentOf(debt: Debt, t: T): string | null {
+  const said = wordsOf(debt.description);
+  const saysIt =
+    said.includes('parcela') && said.map(Number).includes(debt.instalment ?? 0);
+  return saysIt ? null : instalmentOf(debt, t);
+}
+
 /** The tax, year and instalment, less what the description says already. */
 function kindOf(debt: Debt, t: T): string {
-  const said = fold(debt.description).split(/[^a-z0-9]+/);
+  const said = wordsOf(debt.description);
   const tax = debt.taxType === 'other' ? '' : debt.taxType;
   const unsaid = [tax, String(debt.year)].filter(
     word => word && !said.includes(fold(word)),
   );
-  const saysInstalment =
-    said.includes('parcela') && said.map(Number).includes(debt.instalment ?? 0);
-  return dotted(unsaid.join(' '), !saysInstalment && instalmentOf(debt, t));
+  return dotted(unsaid.join(' '), unsaidInstalmentOf(debt, t));
 }
 
 function badgeOf(debt: Debt, today: Day, t: T): BadgeProps {

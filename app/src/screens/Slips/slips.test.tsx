@@ -47,6 +47,12 @@ test('the code is copied and shared alone, offline too', async () => {
   expect(screen.getByLabelText(/^Linha digitável: 8 1 1/)).toBeOnTheScreen();
 });
 
+test('a slip says which instalment it charges', async () => {
+  const third = {...debt, instalment: 3, instalmentCount: 6};
+  await showSlip(slipFor(), {debts: [third]});
+  expect(screen.getAllByText(/^IPTU 2027 · Parcela 3 de 6/)).toHaveLength(2);
+});
+
 test("an amount other than the list's is explained", async () => {
   const slip = slipFor({amountCents: 10_250});
   Object.assign(slip.items[0], {principalCents: 10_000, interestCents: 250});

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {Props as BadgeProps} from '@/components/atoms/Badge';
 import {useCityLabel} from '@/components/organisms/use-city-label';
 import {useAppSelector} from '@/hooks/store';
+import {dotted} from '@/i18n/format';
 import {selectProfile, selectStanding} from './selectors';
+import {useInstalment} from './use-instalment';
 import {badgeOf, subjectOf, whenOf} from './wording';
 
 export interface SlipFacts {
@@ -19,8 +21,10 @@ export function useSlipFacts(slip: Slip): SlipFacts {
   const timeZone = useAppSelector(
     state => selectProfile(state, slip.municipalityId)?.timeZone,
   );
+  const single = slip.debtIds.length === 1 && !slip.offerId;
+  const instalment = useInstalment(single ? slip.debtIds[0] : undefined);
   return {
-    subject: subjectOf(slip, t),
+    subject: dotted(subjectOf(slip, t), instalment),
     city: useCityLabel(slip.municipalityId),
     when: whenOf(slip, standing, timeZone, t),
     badge: badgeOf(slip, standing, t),

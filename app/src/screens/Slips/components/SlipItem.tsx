@@ -9,6 +9,7 @@ import {Fact} from '@/components/molecules/Fact';
 import {useAppSelector} from '@/hooks/store';
 import {dotted, formatDay} from '@/i18n/format';
 import {selectRecord} from '@/store/records/selectors';
+import {useInstalment} from '../use-instalment';
 
 /** One debt as the slip charges it. Parts that are zero are left out. */
 export function SlipItem({item}: {item: Item}): ReactElement {
@@ -18,10 +19,11 @@ export function SlipItem({item}: {item: Item}): ReactElement {
       selectRecord(state, 'debts', item.debtId) ?? {};
     return selectRecord(state, 'relationships', relationshipId)?.label;
   });
+  const instalment = useInstalment(item.debtId);
   const parts = PARTS.filter(part => item[part] > 0);
   return (
     <Stack accessible gap="xs">
-      <Text variant="strong">{item.description}</Text>
+      <Text variant="strong">{dotted(item.description, instalment)}</Text>
       <Text variant="small" tone="secondary">
         {dotted(t('items.due', {day: formatDay(item.dueDate)}), place)}
       </Text>
