@@ -20,7 +20,7 @@ export const en: Translation<typeof pt> = {
   counters: {
     title: 'Across your cities',
     slips: 'Slips',
-    payable_zero: 'None to pay',
+    payable_zero: 'None open',
     payable_one: '1 to pay',
     payable_other: '{{count}} to pay',
     processes: 'Processes',

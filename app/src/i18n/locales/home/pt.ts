@@ -17,7 +17,7 @@ export const pt = {
   counters: {
     title: 'Em todas as suas cidades',
     slips: 'Guias',
-    payable_zero: 'Nada a pagar',
+    payable_zero: 'Nenhuma em aberto',
     payable_one: '1 a pagar',
     payable_other: '{{count}} a pagar',
     processes: 'Processos',
