@@ -8,6 +8,7 @@ export const pt = {
   city: 'Cidade',
   otherCity: 'Outra cidade',
   cities: {
+    intro: 'Escolha uma cidade para ver os serviços dela e como pedi-los.',
     search: 'Buscar cidade',
     none: 'Nenhuma cidade com carta de serviços',
     hint: 'Confira o nome, ou tente de novo mais tarde.',

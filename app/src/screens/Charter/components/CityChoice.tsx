@@ -2,6 +2,7 @@ import {cityLabel} from '@guiche/core/municipalities/label';
 import {fold} from '@guiche/core/text/fold';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Text} from '@/components/atoms/Text';
 import {List} from '@/components/molecules/List';
 import {RowCard} from '@/components/molecules/RowCard';
 import {SearchField} from '@/components/molecules/SearchField';
@@ -39,11 +40,16 @@ export function CityChoice({
       error={error && problemText(error)}
       onRetry={retry}
       header={
-        <SearchField
-          label={t('cities.search')}
-          value={text}
-          onChangeText={setText}
-        />
+        <>
+          <Text variant="small" tone="secondary">
+            {t('cities.intro')}
+          </Text>
+          <SearchField
+            label={t('cities.search')}
+            value={text}
+            onChangeText={setText}
+          />
+        </>
       }
       empty={{
         icon: 'search-off',

@@ -10,12 +10,14 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Banner} from '@/components/molecules/Banner';
 import {List} from '@/components/molecules/List';
 import {Section} from '@/components/molecules/Section';
 import {problemText} from '@/i18n/messages';
+import {space} from '@/theme/tokens';
 import {useCharter, useCharterWords} from '../use-charter';
 import {useFindings} from '../use-findings';
 import {usePause} from '../use-pause';
@@ -91,7 +93,7 @@ export const ServiceList = memo(function ServiceList({
   const footer = charter &&
     (paused || services.length === 0) &&
     !unfinished && (
-      <Stack gap="lg">
+      <Stack gap="lg" style={styles.footer}>
         {!!findings?.suggestions.length && (
           <Section title={t('suggestions')}>
             {findings.suggestions.map(service => (
@@ -128,3 +130,5 @@ export const ServiceList = memo(function ServiceList({
     />
   );
 });
+
+const styles = StyleSheet.create({footer: {paddingTop: space.lg}});
