@@ -120,13 +120,33 @@ test('an overlapping selection offers the existing slip, or replaces it', async 
   await screenshot(page, 'slips');
 });
 
+function offerBoth({id, house}) {
+  const debtIds = Object.keys(DEBTS).map(id);
+  const terms = {debtIds, amountCents: 22_000, validUntil: '2027-01-21'};
+  const offer = {id: id('offer'), relationshipId: house, description: 'IPTU'};
+  return system.rig().write({offers: [{...offer, ...terms}]});
+}
+
+test('ticking every instalment points to the cheaper cota única', async () => {
+  const {page} = await arrive(offerBoth);
+  const hint = page.getByRole('button', {name: /^Economize R\$\s25,01/});
+  await page.getByRole('tab', {name: 'Débitos'}).click();
+  await page.getByRole('checkbox', {name: 'IPTU 2027'}).click();
+  await sees(page, /^1 selecionado/);
+  expect(await hint.count()).toBe(0);
+  await page.getByRole('checkbox', {name: 'Taxa de lixo 2027'}).click();
+  await hint.waitFor();
+  await screenshot(page, 'debts-offer');
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await hint.click();
+  await press(page, 'Pagar cota única');
+  await press(page, COPY);
+  await sees(page, 'Código copiado');
+  expect(parsePix(await clipboardOf(page)).transactionAmount).toBe(220);
+});
+
 test("cota única is issued in one step, at the offer's price", async () => {
-  const {page} = await arrive(({id, house}) => {
-    const debtIds = Object.keys(DEBTS).map(id);
-    const terms = {debtIds, amountCents: 22_000, validUntil: '2027-01-21'};
-    const offer = {id: id('offer'), relationshipId: house, description: 'IPTU'};
-    return system.rig().write({offers: [{...offer, ...terms}]});
-  });
+  const {page} = await arrive(offerBoth);
   await press(page, 'Pagar cota única');
   await press(page, COPY);
   await sees(page, 'Código copiado');

@@ -9,3 +9,7 @@ export function showToast(text: string, type: ToastKind = 'success'): void {
   Toast.show({type, text1: text, visibilityTime: VISIBLE_MS[type]});
   AccessibilityInfo.announceForAccessibility(text);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -64,6 +64,7 @@ export const en: Translation<typeof pt> = {
   offer: {
     instead: 'Or pay it all at once (cota única)',
     saving: 'Save {{amount}}',
+    hint: 'Save {{amount}} with cota única',
     terms_one: 'Valid until {{day}}, in place of the instalment.',
     terms_other: 'Valid until {{day}}, in place of the {{count}} instalments.',
     pay: 'Pay all at once',

@@ -62,6 +62,7 @@ export const pt = {
   offer: {
     instead: 'Ou pague de uma vez, em cota única',
     saving: 'Economize {{amount}}',
+    hint: 'Economize {{amount}} em cota única',
     terms_one: 'Vale até {{day}}, no lugar da parcela.',
     terms_other: 'Vale até {{day}}, no lugar das {{count}} parcelas.',
     pay: 'Pagar cota única',

@@ -9,6 +9,7 @@ import {IconButton} from '@/components/atoms/IconButton';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
 import {Footer} from '@/components/molecules/Footer';
+import {hideToast} from '@/components/molecules/toast';
 import {useCityLabel} from '@/components/organisms/use-city-label';
 import {useAppSelector} from '@/hooks/store';
 import {dotted} from '@/i18n/format';
@@ -16,6 +17,7 @@ import {useIssueSlip} from '@/screens/Slips/use-issue-slip';
 import {BAR_TEXT_SCALE, space} from '@/theme/tokens';
 import {selectLedger} from '../selectors';
 import {useSelected, useSelection} from '../use-selection';
+import {OfferHint} from './OfferHint';
 
 interface Props {
   filter: Partial<DebtFilter>;
@@ -33,6 +35,8 @@ export function SelectionBar({filter}: Props): ReactElement {
   const any = useDeferredValue(debts.length > 0) && debts.length > 0;
 
   function issueSelected(): void {
+    // A refused tick's reason would stay over the slip's header.
+    hideToast();
     const debtIds = selection.debts().map(debt => debt.id);
     if (debtIds.length > 0) void issue({debtIds});
   }
@@ -71,6 +75,7 @@ export function SelectionBar({filter}: Props): ReactElement {
               </Stack>
             </Stack>
           )}
+          {any && <OfferHint debts={debts} />}
           <Button
             icon="pix"
             label={t('issue')}
