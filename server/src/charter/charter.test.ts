@@ -1,6 +1,13 @@
 import {sharedData} from '@guiche/kit/testing/shared-data';
 import {replaceCharter} from '@guiche/platform/charter/store';
-import {afterAll, afterEach, beforeAll, expect, test} from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import {ACRE, CAMPINAS, startRig} from '../sync/testing/rig';
 import {refreshCharter} from './mirror';
 
@@ -112,6 +119,16 @@ test("pages escape the city's text and the reader's, and answer 404 in HTML", as
       'text/html; charset=utf-8',
     ]);
   }
+});
+
+test("only the demo's pages say that its services are fictitious", async () => {
+  await publish({services: SERVICES});
+  const page = async () => (await get(`/carta/${ACRE}/poda`)).text();
+  expect(await page()).not.toContain('fictícios');
+  const {info} = rig.server.context.settings;
+  info.demo = true;
+  onTestFinished(() => void (info.demo = false));
+  expect(await page()).toContain('fictícios');
 });
 
 const federal = sharedData('charter-federal.json');

@@ -41,6 +41,6 @@ export async function installCharter(
 ): Promise<void> {
   const open = createShelf(context);
   serveCharter(http, open);
-  serveCharterPages(http, open);
+  serveCharterPages(context, http, open);
   keepMirrored(context, http);
 }

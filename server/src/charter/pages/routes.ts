@@ -4,7 +4,7 @@ import {ibgeCode} from '@guiche/core/contract/fields';
 import {isRefusal, Refusal} from '@guiche/core/contract/problem';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import * as z from 'zod';
-import type {Http} from '../../context';
+import type {Http, ServerContext} from '../../context';
 import {html} from '../../pages/html';
 import {sendPage, type Page} from '../../pages/layout';
 import type {OpenCharter} from '../shelf';
@@ -49,7 +49,15 @@ const CITY_IS_DOWN = notice(
   'O sistema da prefeitura não respondeu. Tente de novo em alguns minutos.',
 );
 
-export function serveCharterPages({app}: Http, open: OpenCharter): void {
+const DEMO_NOTE = html`<p class="note">
+  Demonstração: estes serviços são fictícios, e não vêm da prefeitura.
+</p>`;
+
+export function serveCharterPages(
+  {settings}: ServerContext,
+  {app}: Http,
+  open: OpenCharter,
+): void {
   async function pageFor(request: FastifyRequest): Promise<[number, Page]> {
     const params = address.safeParse(request.params);
     if (!params.success) throw new Refusal('not_found');
@@ -90,7 +98,8 @@ export function serveCharterPages({app}: Http, open: OpenCharter): void {
         return isDown ? [503, CITY_IS_DOWN] : [404, NO_CHARTER];
       },
     );
-    return sendPage(reply.code(status), page);
+    const body = [settings.info.demo && status === 200 && DEMO_NOTE, page.body];
+    return sendPage(reply.code(status), {...page, body});
   }
 
   app.get('/carta/:ibgeCode', answer);
