@@ -128,6 +128,59 @@ test('the payments of one file are judged in their order, also those of one debt
   });
 });
 
+const PIX_ROWS = 'Código do débito;Valor pago;Pago em;EndToEndId';
+const pixRow = (debtId, amount = '411,52') =>
+  `${debtId};${amount};20/01/2027;${'E'.repeat(32)}`;
+
+test.each([
+  ['debts', pixRow('IPTU-2027-2')],
+  ['amounts', pixRow('IPTU-2027-1', '411,53')],
+])('rows of one EndToEndId with two %s are refused', async (_, second) => {
+  const lines = [PIX_ROWS, pixRow('IPTU-2027-1'), second];
+  expect(await hall.problemsOf(hall.loadCsv(lines))).toEqual([
+    expect.stringMatching(/row 3, column "EndToEndId": .*f.csv, row 2/),
+  ]);
+  expect(await hall.rows('payments')).toEqual([]);
+});
+
+test('rows of one EndToEndId that agree are one payment', async () => {
+  const {payments, notes} = await hall.loadCsv([
+    `${PIX_ROWS};Txid`,
+    `${pixRow('IPTU-2027-1')};`,
+    `${pixRow('')};${readPix(slip.pixCode).txid}`,
+  ]);
+  expect(payments).toMatchObject({settled: 1, repeat: 1});
+  expect(notes).toEqual([]);
+});
+
+test("rows may list a bank's Pix debt by debt", async () => {
+  const both = await maria.issue(['IPTU-2027-2', 'IPTU-2027-3']);
+  await reportPayments(hall.context, hall.ibgeCode, [
+    {
+      id: 'E'.repeat(32),
+      source: 'pix',
+      txid: readPix(both.pixCode).txid,
+      amountCents: both.amountCents,
+      paidAt: new Date('2027-01-20T15:00:00Z'),
+    },
+  ]);
+  const lines = [PIX_ROWS, pixRow('IPTU-2027-2'), pixRow('IPTU-2027-3')];
+  expect(await hall.loadCsv(lines)).toMatchObject({
+    payments: {settled: 0, repeat: 2},
+    notes: [],
+  });
+});
+
+test('a row that would correct a stored payment is named as ignored', async () => {
+  await hall.loadCsv([PIX_ROWS, pixRow('IPTU-2027-9')]);
+  const corrected = await hall.loadCsv([PIX_ROWS, pixRow('IPTU-2027-1')]);
+  expect(corrected.notes).toEqual([
+    expect.stringMatching(/row 2: .*stored with another .*ignored/),
+  ]);
+  const same = await hall.loadCsv([PIX_ROWS, pixRow('IPTU-2027-9')]);
+  expect(same.notes).toEqual([]);
+});
+
 test('a short payment is named for review', async () => {
   const {notes} = await paidBy('Linha digitável', slip.barcodeLine, '411,51');
   expect(notes).toEqual([expect.stringMatching(/row 2: .*under review/)]);

@@ -4,6 +4,7 @@ import type {RegisterKind} from '../../register/records';
 import {settleRegister} from '../../register/write';
 import {REGISTER_KINDS} from '../staging/layout';
 import {applyCharter} from './charter';
+import {checkPaymentIds} from './payment-ids';
 import {applyPayments, hasPayments, type PaymentCounts} from './payments';
 import {saveKind, type KindCounts} from './save';
 import type {Applying} from './step';
@@ -53,6 +54,7 @@ export async function applyStaged(
     await applyPayments(await locked(), which, payments);
   };
 
+  if (payments) await checkPaymentIds(applying);
   await pay('of slips');
   for (const kind of given) {
     onStep(`saving ${stage.rowsOf(kind)} ${kind}`);
