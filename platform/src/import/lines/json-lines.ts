@@ -4,10 +4,19 @@ import {refusal, Unreadable} from '../problems';
 import {readAttachment} from './attachment';
 import {KIND_OF_TYPE, recordOf} from './json-records';
 
+const SEPARATE_ACCENT = /[\u0300-\u036f]|\\u03[0-6]/;
+
+/** An id must be the same however its accents are written; a path is the disk's. */
+function composed(key: string, value: unknown): unknown {
+  return typeof value === 'string' && key !== 'path'
+    ? value.normalize()
+    : value;
+}
+
 function objectOf(text: string): Record<string, unknown> {
   let value: unknown;
   try {
-    value = JSON.parse(text);
+    value = JSON.parse(text, SEPARATE_ACCENT.test(text) ? composed : undefined);
   } catch {
     value = null;
   }

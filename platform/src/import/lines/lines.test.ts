@@ -3,7 +3,7 @@ import {symlink} from 'node:fs/promises';
 import {join} from 'node:path';
 import {sha256Hex} from '@guiche/kit/secrets';
 import {expect, test} from 'vitest';
-import {CityHall, sample} from '../testing/city-hall';
+import {CityHall, REGISTER_SAMPLES, sample} from '../testing/city-hall';
 
 const hall = new CityHall();
 const returnFile = readFileSync(sample('retorno.ret'), 'utf8');
@@ -156,4 +156,33 @@ test.each([
   expect(await hall.problemsOf(hall.load(file))).toEqual([
     expect.stringMatching(why),
   ]);
+});
+
+const jsonDebt = rest =>
+  JSON.stringify({
+    type: 'debt',
+    id: 'ALVARÁ',
+    relationshipId: 'M-20451',
+    taxType: 'other',
+    description: 'Alvará',
+    amountCents: 18000,
+    dueDate: '2027-03-31',
+    ...rest,
+  });
+
+test('a debt with a day of payment must say that it is paid', async () => {
+  await hall.load(REGISTER_SAMPLES);
+  const line = jsonDebt({paidAt: '2027-01-05T12:00:00Z'});
+  const importing = hall.load(await hall.file('d.jsonl', line));
+  expect(await hall.problemsOf(importing)).toEqual([
+    expect.stringMatching(/row 1, column "paidAt": .*not paid/),
+  ]);
+});
+
+test('an id with its accents written apart names the same debt', async () => {
+  await hall.load(REGISTER_SAMPLES);
+  const apart = jsonDebt().normalize('NFD');
+  const lines = [jsonDebt(), apart, apart.replaceAll('\u0301', '\\u0301')];
+  const {kinds} = await hall.load(await hall.file('d.jsonl', lines.join('\n')));
+  expect(kinds.debts).toMatchObject({read: 3, changed: 1});
 });

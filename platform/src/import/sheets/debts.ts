@@ -128,9 +128,6 @@ function taxTypeOf(typed: string): TaxType {
 function debtOf(row: DebtValues): Records['debts'] {
   const {status, dueDate} = row;
   const paidAt = row.paidAt ?? null;
-  if (paidAt && status !== 'paid') {
-    throw new Unreadable('is filled in, but the debt is not paid.', 'paidAt');
-  }
   const year = row.year ?? Number(dueDate.slice(0, 4));
   const amounts = breakdownOf(row);
   const updated = typeof row.total === 'number';

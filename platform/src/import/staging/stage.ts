@@ -28,6 +28,11 @@ interface CityTime {
   now: Date;
 }
 
+function checkDebt({paidAt, status}: Records['debts']): void {
+  if (!paidAt || status === 'paid') return;
+  throw new Unreadable('is filled in, but the debt is not paid.', 'paidAt');
+}
+
 /** Holds an import's rows in temporary tables, before anything is locked. */
 export class Stage implements Intake {
   readonly charter = new GivenCharter();
@@ -96,6 +101,7 @@ export class Stage implements Intake {
     if (kind === 'services')
       return this.charter.addService(record as Records['services']);
     if (kind === 'charter') return this.charter.addRest(record);
+    if (kind === 'debts') checkDebt(record as Records['debts']);
     if (kind === 'payments') this.checkPayment(record as GivenPayment);
     if (this.origins.at(-1) !== origin) this.origins.push(origin);
     this.pileOf(kind).add(record, this.origins.length - 1, row);
