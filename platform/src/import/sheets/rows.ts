@@ -119,6 +119,11 @@ export class RowReader {
   /** Names the dates whose order the whole column left in doubt. */
   finish(): void {
     for (const {dates, field} of this.columns) {
+      const swapped = dates.swapped();
+      if (swapped) {
+        const why = `became the date ${swapped.text.slice(0, 10)} while the days above 12 stayed text, so the spreadsheet may have swapped its day and month. Import the original file, or make the column all dates or all text.`;
+        this.report(new Unreadable(why), swapped.row, field);
+      }
       const doubt = dates.doubt();
       if (!doubt) continue;
       const message = `${quote(doubt.text)} may have its day or its month first. Say which with --dates day-first or --dates month-first.`;

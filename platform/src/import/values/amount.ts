@@ -14,9 +14,12 @@ const SPELLINGS = [
   /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d+))?$/,
 ];
 
-/** Past 15 digits a spreadsheet's number is noise: 19.989999999999998. */
+/**
+ * Past 15 digits a spreadsheet's number is noise: 19.989999999999998. A
+ * difference keeps the noise of its larger terms: 34.559999999999945.
+ */
 function withoutNoise(value: number): string {
-  return String(Number(value.toPrecision(15)));
+  return String(Number(Number(value.toPrecision(15)).toFixed(7)));
 }
 
 function decimalOf(cell: Cell): string {

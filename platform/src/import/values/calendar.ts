@@ -33,7 +33,7 @@ function dayOf(year = '', month = '', date = ''): Day | null {
   return real ? day : null;
 }
 
-function plainDay(text: string): Day | null {
+function plainDay(text: string, order: DateOrder): Day | null {
   const iso = YEAR_FIRST.exec(text);
   if (iso) return dayOf(iso[1], iso[2], iso[3]);
   const [, date, name, year] = NAMED.exec(fold(text)) ?? [];
@@ -43,7 +43,9 @@ function plainDay(text: string): Day | null {
   }
   if (!/^\d{8}$/.test(text)) return null;
   const yearFirst = dayOf(text.slice(0, 4), text.slice(4, 6), text.slice(6));
-  const yearLast = dayOf(text.slice(4), text.slice(2, 4), text.slice(0, 2));
+  const pairs = [text.slice(0, 2), text.slice(2, 4)];
+  if (order === 'day-first') pairs.reverse();
+  const yearLast = dayOf(text.slice(4), ...pairs);
   // No month is 19, 20 or 21, so at most one of them is a date.
   return yearFirst ?? yearLast;
 }
@@ -55,7 +57,7 @@ export function readWrittenDay(
   const [, first = '', second = '', year] = YEAR_LAST.exec(text) ?? [];
   const [date, month] =
     order === 'day-first' ? [first, second] : [second, first];
-  const day = year ? dayOf(year, month, date) : plainDay(text);
+  const day = year ? dayOf(year, month, date) : plainDay(text, order);
   if (!day) {
     throw new Unreadable(
       dayOf(year, date, month)

@@ -47,8 +47,17 @@ function readMoment(text: string, order?: DateOrder): Moment {
 export class DateReader {
   private readonly moments = new Map<string, Moment>();
   private readonly forms = new Map<Moment['form'], Sighting>();
+  /** Of the cells that a workbook holds as dates. */
+  private swappable: Sighting | undefined;
+  private hasDayAbove12 = false;
 
   constructor(private readonly settings: DateSettings) {}
+
+  private noteWorkbookDate(day: Day, sighting: Sighting): void {
+    const [month, date] = [day.slice(5, 7), day.slice(8)];
+    if (date > '12') this.hasDayAbove12 = true;
+    else if (date !== month) this.swappable ??= sighting;
+  }
 
   private momentOf(cell: Cell, row: number): Moment {
     const known = typeof cell === 'string' && this.moments.get(cell);
@@ -56,6 +65,7 @@ export class DateReader {
     const text = textOf(cell);
     const moment = readMoment(text, this.settings.dateOrder);
     if (!this.forms.has(moment.form)) this.forms.set(moment.form, {row, text});
+    if (cell instanceof Date) this.noteWorkbookDate(moment.day, {row, text});
     if (this.moments.size >= REMEMBERED) this.moments.clear();
     this.moments.set(text, moment);
     return moment;
@@ -75,6 +85,15 @@ export class DateReader {
     const {data} = instantSchema.safeParse(`${day}T${time}${offset}`);
     if (data) return new Date(data).toISOString();
     throw new Unreadable(`${quote(cell)} has an impossible time zone.`);
+  }
+
+  /**
+   * Opened by a spreadsheet that expects the other order, `01/02/2027` becomes
+   * the wrong date and `13/02/2027` stays text.
+   */
+  swapped(): Sighting | undefined {
+    const marked = this.forms.has('proof') && !this.hasDayAbove12;
+    return marked ? this.swappable : undefined;
   }
 
   /**

@@ -26,6 +26,9 @@ test.each([
   [19.99, 1999],
   [19.989999999999998, 1999],
   ['19.989999999999998', 1999],
+  [1234.56 - 1200, 3456],
+  [98765.43 - 98765.42, 1],
+  [0.3 - 0.1 - 0.2, 0],
 ])('the amount %s is %i cents', (cell, cents) => {
   expect(readAmount(cell)).toBe(cents);
 });
@@ -176,4 +179,24 @@ test('any cell is read, or refused in words', () => {
     },
   );
   fc.assert(property, {seed: 7, numRuns: 10_000});
+});
+
+test('eight digits follow the order that was given', () => {
+  expect(dates().day('01022027', 1)).toBe('2027-02-01');
+  expect(dates('month-first').day('01022027', 1)).toBe('2027-01-02');
+  expect(dates('month-first').day('20270201', 1)).toBe('2027-02-01');
+});
+
+test('a workbook that took for dates only the days up to 12 has swapped them', () => {
+  const swappedIn = cells => {
+    const reader = dates('day-first');
+    cells.forEach((cell, index) => reader.day(cell, index + 2));
+    return reader.swapped()?.row;
+  };
+  const [early, late] = [new Date('2027-10-03'), new Date('2027-10-20')];
+  expect(swappedIn(['31/03/2027', early])).toBe(3);
+  expect(swappedIn(['31/03/2027', early, late])).toBeUndefined();
+  expect(swappedIn(['31/03/2027', new Date('2027-03-03')])).toBeUndefined();
+  expect(swappedIn(['31/03/2027', '2027-10-03'])).toBeUndefined();
+  expect(swappedIn([early])).toBeUndefined();
 });
