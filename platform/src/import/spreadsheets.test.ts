@@ -171,6 +171,18 @@ test.each([
     debtsCsv.replace('ISS-2024-12', 'ISS-2024-11'),
     /row 9, column "Código do débito": .*row 8/,
   ],
+  [
+    'two stray quotes that join its rows',
+    debtsCsv
+      .replace(';IPTU 2027, parcela 2', ';"IPTU')
+      .replace('parcela 3', '3"'),
+    /row 3: .*quote/,
+  ],
+  [
+    'its header sorted among its rows',
+    debtsCsv.replace(/(.*\n)(.*\n)/, '$2$1'),
+    /row 1: .*above the header/,
+  ],
   ['nothing', '\n', /is empty/],
 ])('a file with %s is refused', async (_, content, why) => {
   const file = await hall.file('d.csv', content);

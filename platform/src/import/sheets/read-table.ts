@@ -1,4 +1,4 @@
-import {HEADER_WITHIN_ROWS, type Table} from '../files/table';
+import {HEADER_WITHIN_ROWS, type Row, type Table} from '../files/table';
 import type {Reading} from '../intake';
 import {quote, refusal, type ImportRefused} from '../problems';
 import {wordKey} from '../values/text';
@@ -28,26 +28,31 @@ export async function readTable(
   let reader: RowReader | undefined;
   let nearMiss: {known: number; error: ImportRefused} | undefined;
   let row = 0;
-  let rowsAbove = 0;
+  const above = new Map<number, Row>();
   for await (const batch of batches) {
     for (const cells of batch) {
       row += 1;
       if (reader) reader.read(cells, row);
       if (reader || isEmptyRow(cells)) continue;
-      if (++rowsAbove > HEADER_WITHIN_ROWS) break;
+      if (above.size >= HEADER_WITHIN_ROWS) break;
       const readings = readingsOf(cells, reading.mapping);
       const fault = faultOf(readings);
       const known = readings[0].columns.length;
-      if (!fault) reader = begin(file, readings[0], reading);
-      else if (known > (nearMiss?.known ?? 1)) {
+      if (!fault) {
+        reader = begin(file, readings[0], reading);
+        reader.checkTitle(above);
+        continue;
+      }
+      above.set(row, cells);
+      if (known > (nearMiss?.known ?? 1)) {
         nearMiss = {known, error: refusal({file, row}, fault.message)};
       }
     }
-    if (rowsAbove > HEADER_WITHIN_ROWS) break;
+    if (above.size >= HEADER_WITHIN_ROWS) break;
     await reading.intake.drain();
   }
   if (!reader && nearMiss) throw nearMiss.error;
-  if (!reader) return rowsAbove === 0 ? 'empty' : 'no header';
+  if (!reader) return above.size === 0 ? 'empty' : 'no header';
   reader.finish();
   return 'read';
 }

@@ -98,6 +98,33 @@ export class RowReader {
     return sound ? values : null;
   }
 
+  private isRecord(cells: Row): boolean {
+    const dates = new DateReader(this.reading);
+    try {
+      const values = this.columns.map(({field, index, required, read}) => {
+        const cell = contentOf(cells[index]);
+        if (cell === null && required) throw new Unreadable('is empty.');
+        return [field, cell === null ? null : read(cell, 0, dates)];
+      });
+      LAYOUTS[this.header.kind].toRecord(Object.fromEntries(values) as never);
+      return true;
+    } catch (error) {
+      if (error instanceof Unreadable) return false;
+      throw error;
+    }
+  }
+
+  /** Sorting a whole sheet moves records above its header, as if a title. */
+  checkTitle(above: Map<number, Row>): void {
+    // Any two words make a service.
+    if (this.header.kind === 'services') return;
+    const [row] = [...above].find(([, cells]) => this.isRecord(cells)) ?? [];
+    if (row === undefined) return;
+    const why =
+      'reads as a record, but is above the header. Put the header before the first record.';
+    this.report(new Unreadable(why), row);
+  }
+
   read(cells: Row, row: number): void {
     const {kind} = this.header;
     // Reports repeat their header on every page.
