@@ -221,6 +221,51 @@ test.each([
     /row 2, column "Valor pago": .*no result/,
   ],
   [
+    'such a formula in prefixed XML',
+    xml =>
+      xml
+        .replace(/<c r="D2".*?<\/c>/, '<c s="0" r="D2"><f>1+1</f></c>')
+        .replace(/<(\/?)(?=\w)/g, '<$1x:')
+        .replace('xmlns=', 'xmlns:x='),
+    /row 2, column "Valor pago": .*no result/,
+  ],
+  [
+    'millions of empty elements',
+    xml => xml.replace('</sheetData>', `${'<row/>'.repeat(2_000_001)}$&`),
+    /more than 2000000 rows, texts and styles/,
+  ],
+  [
+    'dates that it may have swapped',
+    xml =>
+      xml.replace(/<row r="2".*?<\/row>/, row => {
+        const asText = '<c r="E3" t="str"><v>15/01/2025</v></c>';
+        const next = row.replace(/( r="[A-Z]?)2"/g, '$13"');
+        return (
+          row.replace('45672', '45659') +
+          next.replace(/<c r="E3".*?<\/c>/, asText)
+        );
+      }),
+    /row 2, column "Data do pagamento": .*swapped/,
+  ],
+  [
+    'too many rows',
+    xml =>
+      xml.replace(
+        '</sheetData>',
+        '<row r="300001"><c r="A300001"><v>1</v></c></row>$&',
+      ),
+    /more than 300000 rows/,
+  ],
+  [
+    'a fault below empty rows',
+    xml =>
+      xml.replace(
+        '</sheetData>',
+        '<row r="3"/><row r="4"><c r="A4"/></row><row r="5"><c r="A5"/><c r="D5"><v>1</v></c></row>$&',
+      ),
+    /row 5, column "Data do pagamento": is empty/,
+  ],
+  [
     'one very far cell',
     xml =>
       xml.replace(
@@ -239,6 +284,24 @@ test.each([
   expect(await hall.problemsOf(hall.load(file))).toEqual([
     expect.stringMatching(why),
   ]);
+});
+
+test('a workbook formatted down to its last row is read', async () => {
+  const last = '<row r="1048576" ht="12.8"><c r="A1048576" s="0"/></row>';
+  const tall = workbookWith(xml => xml.replace('</sheetData>', `${last}$&`));
+  const {payments} = await hall.load(await hall.file('p.xlsx', tall));
+  expect(payments).toMatchObject({unmatched: 1});
+});
+
+test('a quoted address with commas and a line break is one cell', async () => {
+  await hall.load(REGISTER_SAMPLES);
+  await hall.loadCsv([
+    'Inscrição,Tipo,Endereço,CPF',
+    'N,imóvel,"Rua A, 1, fundos\nCentro, AC",529.982.247-25',
+  ]);
+  expect(await hall.rows('relationships')).toContainEqual(
+    expect.objectContaining({label: 'Rua A, 1, fundos Centro, AC'}),
+  );
 });
 
 test('a workbook above the limit is refused unread', async () => {

@@ -6,12 +6,19 @@ import type {Row, Table} from './table';
 import {unpackXml} from './unpack';
 
 export const MAX_XLSX_MB = 10;
+// The reader copies its list of rows at each step, and stalls near a million.
+const MAX_ROWS = 300_000;
 const MAX_CELLS = 5_000_000;
+const MAX_ELEMENTS = 2_000_000;
 const USE_CSV = 'Save it as CSV, which has no limit.';
 const ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["'](?=([^<>]{0,200}\/>)?)/g;
 const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]{0,200}?\bt=)"e"/g;
 const UNCALCULATED_CELL =
-  /<c r="(\w+)"[^<>]*><f[^<>]*>(?:[^<]*<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+  /<(\w+:|)c\s[^<>]*?\br="(\w+)"[^<>]*><\1f[^<>]*>(?:[^<]*<\/\1f>)?(?:<\1v ?\/>|<\1v><\/\1v>)?<\/\1c>/g;
+/** Formatting a whole column can leave a million of these. */
+const EMPTY_ROW =
+  /<((?:\w+:)?row)\b[^<>]*(?:\/>|>(?:<(?:\w+:)?c\b[^<>]*\/>)*<\/\1>)/g;
+const OUTSIDE_A_CELL = /<(?![/?!]|(?:\w+:)?(?:c|f|v|is|t)[\s/>])/g;
 
 function columnNumber(letters: string): number {
   return [...letters].reduce(
@@ -21,24 +28,32 @@ function columnNumber(letters: string): number {
 }
 
 /** The reader fills the whole rectangle, so one far cell can cost gigabytes. */
-function areaOf(xml: string): number {
+function extentOf(xml: string): {rows: number; columns: number} {
   let rows = 0;
   let columns = 1;
   for (const [, letters = '', row, empty] of xml.matchAll(ADDRESS)) {
     rows = Math.max(rows, Number(row));
     if (!empty) columns = Math.max(columns, columnNumber(letters));
   }
-  return rows * columns;
+  return {rows, columns};
+}
+
+/** The reader keeps an object for each, however few bytes it takes. */
+function elementsOf(xml: string, atMost: number): number {
+  const next = new RegExp(OUTSIDE_A_CELL);
+  let count = 0;
+  while (count <= atMost && next.test(xml)) count += 1;
+  return count;
 }
 
 /** The reader takes a failed formula for an empty cell, and so for zero. */
 function withFailuresAsText(xml: string): string {
   return xml
     .replace(ERROR_CELL, '$1"str"')
-    .replace(UNCALCULATED_CELL, (cell, address) =>
+    .replace(UNCALCULATED_CELL, (cell, prefix, address) =>
       cell.includes('t="str"')
         ? cell
-        : `<c r="${address}" t="str"><v>#FORMULA!</v></c>`,
+        : `<${prefix}c r="${address}" t="str"><${prefix}v>#FORMULA!</${prefix}v></${prefix}c>`,
     );
 }
 
@@ -48,17 +63,34 @@ async function checkedWorkbook(path: string): Promise<Buffer> {
   }
   const parts = await unpackXml(await readFile(path));
   let cells = 0;
+  let mostRows = 0;
+  let elements = 0;
   for (const [name, bytes] of Object.entries(parts)) {
-    const xml = Buffer.from(bytes).toString();
+    const xml = bytes.toString();
+    elements += elementsOf(xml, MAX_ELEMENTS);
+    if (elements > MAX_ELEMENTS) {
+      throw new Unreadable(
+        `has more than ${MAX_ELEMENTS} rows, texts and styles. ${USE_CSV}`,
+      );
+    }
     if (!xml.includes('sheetData')) continue;
-    cells += areaOf(xml);
-    parts[name] = Buffer.from(withFailuresAsText(xml));
+    const mended = withFailuresAsText(xml.replace(EMPTY_ROW, ''));
+    const {rows, columns} = extentOf(mended);
+    cells += rows * columns;
+    mostRows = Math.max(mostRows, rows);
+    if (mended !== xml) parts[name] = Buffer.from(mended);
   }
   if (cells > MAX_CELLS) {
     throw new Unreadable(`spans more than ${MAX_CELLS} cells. ${USE_CSV}`);
   }
+  if (mostRows > MAX_ROWS) {
+    throw new Unreadable(
+      `has a sheet of more than ${MAX_ROWS} rows. ${USE_CSV}`,
+    );
+  }
   // The library then sees exactly the bytes that were measured.
-  return Buffer.from(zipSync(parts, {level: 0}));
+  const {buffer, byteOffset, length} = zipSync(parts, {level: 0});
+  return Buffer.from(buffer, byteOffset, length);
 }
 
 function* inBatches(rows: Row[]): Generator<Row[]> {
