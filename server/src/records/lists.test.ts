@@ -9,11 +9,11 @@ import {useRig} from '../sync/testing/use-rig';
 
 const rig = await useRig();
 
-async function pagesOf(phone, route, limit) {
+async function pagesOf(phone, route, limit, filters = {}) {
   const pages = [];
   let cursor;
   do {
-    const page = await phone.call(route, {query: {limit, cursor}});
+    const page = await phone.call(route, {query: {...filters, limit, cursor}});
     pages.push(page.items);
     cursor = page.nextCursor;
   } while (cursor);
@@ -48,6 +48,53 @@ test('debts of two cities page by due date, each once, and filter', async () => 
   await expect(phone.list('debts', {cursor: "x'--"})).rejects.toMatchObject({
     extras: {fields: {cursor: 'invalid'}},
   });
+});
+
+test('the pages of many cities join into the whole list, however they interleave', async () => {
+  const cities = [CAMPINAS, '3550308', '3304557', '3106200', '4106902'];
+  for (const city of cities.slice(1)) {
+    await rig.addCity(city, 'America/Sao_Paulo', rig.platform.origin);
+  }
+  const phone = await newPhone(rig, {cities});
+  // Spread out, spread out, all on one day, all after the rest, and nearly none.
+  const days = [
+    Array.from({length: 40}, (_, n) => 1 + (n % 20)),
+    Array.from({length: 25}, (_, n) => 1 + (n % 20)),
+    Array(30).fill(7),
+    Array(30).fill(28),
+    [15],
+  ].map(own => own.map(day => `2027-01-${String(day).padStart(2, '0')}`));
+  for (const [place, city] of cities.entries()) {
+    const debts = days[place].map((dueDate, n) =>
+      phone.debt(`d${n}`, {dueDate, taxType: n % 3 ? 'IPTU' : 'ISS'}),
+    );
+    const messages = days[place].map((day, n) => ({
+      ...{id: phone.id(`m${n}`), document: phone.cpf, subject: 's', body: 'x'},
+      sentAt: `${day}T12:00:00Z`,
+    }));
+    await rig.write({debts, messages}, city);
+    await phone.link(city);
+  }
+  await rig.settled();
+
+  for (const [collection, filters, count] of [
+    ['debts', {}, 126],
+    ['debts', {taxType: 'ISS'}, 44],
+    ['messages', {}, 126],
+  ]) {
+    const whole = await phone.list(collection, filters);
+    expect(whole).toHaveLength(count);
+    for (const limit of [1, 2, 7, 21]) {
+      const pages = await pagesOf(
+        phone,
+        listRoutes[collection],
+        limit,
+        filters,
+      );
+      expect(pages.flat()).toEqual(whole);
+      expect(pages).toHaveLength(Math.ceil(count / limit));
+    }
+  }
 });
 
 test('messages page newest first, and text stays text', async () => {
