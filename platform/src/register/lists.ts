@@ -46,18 +46,28 @@ export const listRelationships: Lister<'relationships'> = async (
 };
 
 export const MANY_RELATIONSHIPS = 1000;
+export const MANY_DEBTS = 10_000;
 
 async function holdsMany({db, viewer}: Reading): Promise<boolean> {
-  const [held] = await rowsOf<{count: number}>(
+  // The offsets stop the count at the threshold, and keep it on the index.
+  const [held] = await rowsOf<{many: boolean}>(
     db,
-    sql`select cardinality(${heldRelationships(viewer)}) as count`,
+    sql`
+      with held as materialized (select ${heldRelationships(viewer)} as ids)
+      select cardinality(ids) > ${MANY_RELATIONSHIPS} or exists(
+        select from unnest(ids) held_id, lateral (
+          select from debts
+          where ibge_code = ${viewer.ibgeCode} and relationship_id = held_id
+          offset 0) own
+        offset ${MANY_DEBTS}) as many
+      from held`,
   );
-  return (held?.count ?? 0) > MANY_RELATIONSHIPS;
+  return held?.many ?? false;
 }
 
 /**
  * Most people's debts are gathered and sorted. That would be done anew for each
- * of a great owner's pages, so those walk the city's ids, once in all.
+ * page of a great owner or debtor, so those walk the city's ids, once in all.
  */
 export const listDebts: Lister<'debts'> = async (reading, slice) => {
   const {db, viewer} = reading;
