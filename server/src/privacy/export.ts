@@ -7,6 +7,10 @@ import {spend} from '../limits/limiter';
 import {EXPORTS} from '../limits/policy';
 import {exportRecords} from '../records/export';
 import {accessRecordsOf} from './access-records';
+import {longJson} from './long-json';
+
+/** A record is at `links[n].records[collection][n]`. */
+const RECORD_DEPTH = 5;
 
 /** Everything but what would let a reader in: hashes and device ids. */
 export async function exportAccount(
@@ -45,6 +49,6 @@ export async function exportAccount(
   return {
     name: 'guiche-meus-dados.json',
     contentType: 'application/json; charset=utf-8',
-    bytes: Buffer.from(JSON.stringify(everything, null, 1)),
+    bytes: await longJson(everything, RECORD_DEPTH),
   };
 }

@@ -5,6 +5,7 @@ import type {ServerContext} from '../context';
 import {linksOf} from '../links/describe';
 import {heldLink} from '../links/held';
 import {waitingNotifications} from '../notifications/waiting';
+import {visitInTurns} from '../turns';
 import {presenterFor, STORED_COLUMNS, type StoredRecord} from './present';
 
 interface ExportedLink extends Link {
@@ -24,7 +25,10 @@ async function recordsOf(
      where r.link_id = $1 and r.collection = $2 order by r.sort_key, r.id`,
     [linkId, collection],
   );
-  return rows.map(await presenterFor(context, collection, rows));
+  const present = await presenterFor(context, collection, rows);
+  const records: unknown[] = [];
+  await visitInTurns(rows, row => records.push(present(row)));
+  return records;
 }
 
 /** The records as the lists show them, so with no unopened message's content. */

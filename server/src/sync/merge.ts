@@ -1,5 +1,5 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Incoming} from '../records/translate';
+import {visitInTurns} from '../turns';
 
 /** What a platform said of a collection, or of some records of it. */
 export interface Listing {
@@ -27,20 +27,6 @@ export interface Merge {
   doubtful: Known[];
   /** The listing says that something is not the citizen's. */
   sweeps: boolean;
-}
-
-const ROWS_PER_TURN = 500;
-
-/** Lets other requests through, which 50,000 rows at once would hold up. */
-async function visitInTurns<Row>(
-  rows: Iterable<Row>,
-  visit: (row: Row) => void,
-): Promise<void> {
-  let visited = 0;
-  for (const row of rows) {
-    visit(row);
-    if (++visited % ROWS_PER_TURN === 0) await nextTurn();
-  }
 }
 
 /** A record that changed between two pages may be listed twice. */
