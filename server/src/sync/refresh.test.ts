@@ -65,6 +65,21 @@ test('an older answer neither overwrites nor removes what is newer', async () =>
   expect(amounts.sort()).toEqual([1999, 5]);
 });
 
+test('an older answer does not hide for good a debt that has come back', async () => {
+  const phone = await linked();
+  // The feed is late, so the debt is still stored when it returns.
+  const feed = rig.relay.hold(/changes/, Infinity);
+  await rig.write({debts: [phone.debt('first', {withdrawn: true})]});
+  const finish = await slowRefresh(phone);
+  await rig.write({debts: [phone.debt('first', {amountCents: 5})]});
+  feed.release();
+  await rig.settled();
+  expect(await phone.list('debts')).toMatchObject([{amountCents: 5}]);
+  await finish();
+  await rig.settled();
+  expect(await phone.list('debts')).toMatchObject([{amountCents: 5}]);
+});
+
 test.each([
   ['a later page fails', page => ({...page, items: [], nextCursor: 'broken'})],
   ['the pages never end', page => ({...page, items: [], nextCursor: 'again'})],

@@ -86,8 +86,11 @@ async function applyListing(
       sweptTurn: merge.sweeps ? turn : sweptTurn,
     })
     .where(isShelf(shelf));
-  if (merge.doubtful.length > 0) {
-    const platformIds = merge.doubtful.map(({platformId}) => platformId);
+  // What an overtaken listing leaves out goes at once, but may have come back.
+  const overtaken = listing.startedTurn < turn - 1;
+  const unsure = [...merge.doubtful, ...(overtaken ? merge.removed : [])];
+  if (unsure.length > 0) {
+    const platformIds = unsure.map(({platformId}) => platformId);
     const pull = {municipalityId, linkId, topic: collection, platformIds};
     await tx.insert(pulls).values({...pull, lane: 'routine', queuedAt: now});
   }
