@@ -10,16 +10,17 @@ import {eq} from 'drizzle-orm';
 import {isDeepStrictEqual} from 'node:util';
 import {links} from '../links/tables';
 import {notices} from '../notices/tables';
-import {queueForCity, TOPICS} from '../sync/queue';
+import {queueForCity} from '../sync/queue';
 import {pulls} from '../sync/tables';
 import {describeMunicipality, fetchDetails, type CityDetails} from './details';
 import {sealKey} from './keys';
+import {followMove} from './move';
 import {
   faultOf,
   platformClient,
   type ConnectorSettings,
 } from './platform-client';
-import {requireSamePeople} from './same-people';
+import {requireSamePeople, type NewPersonId} from './same-people';
 import {municipalities} from './tables';
 
 /** What the operator's command has at hand; a server's context fits too. */
@@ -40,16 +41,15 @@ export interface MunicipalitySetup {
 async function greetPlatform(
   {db, settings}: OperatorAccess,
   {ibgeCode, platformUrl, key}: MunicipalitySetup,
-): Promise<CityDetails & {feedCursor: string}> {
+): Promise<CityDetails & {feedCursor: string; newIds: NewPersonId[]}> {
   const call = platformClient(settings, platformUrl, key);
   try {
     // The cursor comes first, so that no change to the details is missed.
     const {nextCursor} = await call(listChanges, {query: {}});
     const details = await fetchDetails(call, ibgeCode);
-    if ((await savedRow(db, ibgeCode))?.platformUrl !== platformUrl) {
-      await requireSamePeople(db, call, ibgeCode);
-    }
-    return {...details, feedCursor: nextCursor};
+    const known = (await savedRow(db, ibgeCode))?.platformUrl === platformUrl;
+    const newIds = known ? [] : await requireSamePeople(db, call, ibgeCode);
+    return {...details, feedCursor: nextCursor, newIds};
   } catch (error) {
     if (!isRefusal(error)) throw error;
     throw new SetupError(
@@ -74,7 +74,7 @@ export async function saveMunicipality(
   const {db, clock, settings} = operator;
   const {ibgeCode: id, platformUrl, trust} = setup;
   if (!placeOf(id)) throw new SetupError(`IBGE lists no municipality ${id}.`);
-  const {feedCursor, ...details} = await greetPlatform(operator, setup);
+  const {feedCursor, newIds, ...details} = await greetPlatform(operator, setup);
   const sealedKey = sealKey(settings.secret, id, setup.key);
   const access = {platformUrl, sealedKey, trust};
   await db.transaction(async tx => {
@@ -87,7 +87,7 @@ export async function saveMunicipality(
       .values({id, ...access, ...details, feedCursor, reachedAt: clock()})
       .onConflictDoUpdate({target: municipalities.id, set});
     if (moved) {
-      await queueForCity(tx, id, TOPICS, clock());
+      await followMove(tx, id, newIds, clock());
     } else if (before && !isDeepStrictEqual(before.trust, trust)) {
       await queueForCity(tx, id, ['slips'], clock());
     }

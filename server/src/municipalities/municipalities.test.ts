@@ -7,6 +7,8 @@ import {Refusal} from '@guiche/core/contract/problem';
 import {newSecret} from '@guiche/kit/secrets';
 import {updateCity} from '@guiche/platform/cities/store';
 import {afterAll, afterEach, describe, expect, test} from 'vitest';
+import {heldLink} from '../links/held';
+import {pullRecords} from '../sync/pull';
 import {apiOf, newPhone} from '../sync/testing/phone';
 import {startRelay} from '../sync/testing/relay';
 import {ACRE, CAMPINAS} from '../sync/testing/rig';
@@ -80,6 +82,8 @@ describe('a city that moves to another address', async () => {
   const platformUrl = moved.origin + CONNECTOR_PREFIX;
   const move = () => saveMunicipality(context, {...rig.acre, platformUrl});
   const address = async () => (await context.connectors.get(ACRE)).platformUrl;
+  const pullDebts = async linkId =>
+    pullRecords(context, await heldLink(context, linkId), 'debts', null);
   const phone = await newPhone(rig);
   await phone.link();
 
@@ -102,6 +106,46 @@ describe('a city that moves to another address', async () => {
     moved.answer(/lookup/, 404, new Refusal('no_record').toProblem());
     await move();
     expect(await address()).toBe(platformUrl);
+  });
+
+  test('shows nothing of whoever gets a forgotten id later', async () => {
+    const [{id}] = await phone.links();
+    moved.answer(/people/, 404, new Refusal('not_found').toProblem());
+    moved.answer(/lookup/, 404, new Refusal('no_record').toProblem());
+    await move();
+    // From here on, the old id answers with a stranger's debt.
+    moved.behave();
+    await rig.write({debts: [phone.debt("the newcomer's")]});
+    await expect(pullDebts(id)).rejects.toMatchObject({code: 'not_found'});
+    expect(await phone.list('debts')).toEqual([]);
+
+    // Going back undoes a move that was a mistake.
+    await saveMunicipality(context, rig.acre);
+    await pullDebts(id);
+    expect(await phone.list('debts')).toHaveLength(1);
+  });
+
+  test('may give a citizen an id that was never used', async () => {
+    const [{id}] = await phone.links();
+    const {personId} = await heldLink(context, id);
+    moved.answer(RegExp(personId), 404, new Refusal('not_found').toProblem());
+    moved.tamper(/lookup/, found =>
+      found.personId === personId ? {...found, personId: 'new'} : found,
+    );
+    await move();
+    expect(await heldLink(context, id)).toMatchObject({personId: 'new'});
+  });
+
+  test('is believed though its versions start again', async () => {
+    const payer = await newPhone(rig);
+    await rig.write({debts: [payer.debt('IPTU')]});
+    const {id} = await payer.link();
+    await rig.settled();
+    const paid = debt => ({...debt, version: 1, status: 'paid'});
+    moved.tamper(/debts/, page => ({...page, items: page.items.map(paid)}));
+    await move();
+    await pullDebts(id);
+    expect(await payer.list('debts')).toMatchObject([{status: 'paid'}]);
   });
 });
 
