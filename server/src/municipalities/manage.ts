@@ -10,6 +10,7 @@ import {eq} from 'drizzle-orm';
 import {isDeepStrictEqual} from 'node:util';
 import {links} from '../links/tables';
 import {notices} from '../notices/tables';
+import {dropDistrustedSlips} from '../slips/distrusted';
 import {queueForCity} from '../sync/queue';
 import {pulls} from '../sync/tables';
 import {describeMunicipality, fetchDetails, type CityDetails} from './details';
@@ -92,6 +93,8 @@ export async function saveMunicipality(
       await queueForCity(tx, id, ['slips'], clock());
     }
   });
+  // Every time, so that repeating an interrupted command finishes the job.
+  await dropDistrustedSlips(db, id, trust);
 }
 
 export async function rotateMunicipalityKey(

@@ -2,8 +2,9 @@ import {deleteLink} from '@guiche/core/api/municipalities';
 import * as routes from '@guiche/core/api/slips';
 import {composePix} from '@guiche/core/payments/compose-pix';
 import {expect, onTestFinished, test, vi} from 'vitest';
+import {saveMunicipality} from '../municipalities/manage';
 import {newPhone} from '../sync/testing/phone';
-import {ACRE, CAMPINAS} from '../sync/testing/rig';
+import {ACRE, CAMPINAS, trust} from '../sync/testing/rig';
 import {useRig} from '../sync/testing/use-rig';
 import {newPayer} from './testing/payer';
 
@@ -143,6 +144,27 @@ test('a slip opens unchecked while its city is down', async () => {
   const slip = await payer.issue(['a']);
   rig.relay.answer(LISTING, 503, {});
   expect(await payer.open(slip)).toEqual({...slip, checkedAt: null});
+});
+
+test('a key no longer trusted is not offered, though its city is down', async () => {
+  const {context} = rig.server;
+  const payer = await newPayer(rig, TWO);
+  const [live, paid] = [await payer.issue(['a']), await payer.issue(['b'])];
+  await payer.pay(paid);
+  await rig.settled();
+  rig.relay.answer(LISTING, 503, {});
+  const trustOnly = (...pixKeys) =>
+    saveMunicipality(context, {...rig.acre, trust: {...trust, pixKeys}});
+  onTestFinished(() => saveMunicipality(context, rig.acre));
+  const version = async () => (await payer.links())[0].versions.slips;
+  const before = await version();
+
+  await trustOnly(...trust.pixKeys, 'new@example.com');
+  expect(await payer.list('slips')).toHaveLength(2);
+  await trustOnly('new@example.com');
+  expect(await payer.list('slips')).toMatchObject([{id: paid.id}]);
+  expect(await refusalOf(payer.open(live))).toBe('not_found');
+  expect(await version()).toBeGreaterThan(before);
 });
 
 test('a slip lasts until its due day ends in its own city', async () => {
