@@ -1,7 +1,7 @@
 import {open} from 'node:fs/promises';
 import {extname} from 'node:path';
 import {readCsv} from './files/csv';
-import type {Table} from './files/table';
+import type {Row, Table} from './files/table';
 import type {TextFile} from './files/text';
 import type {Reading} from './intake';
 import {readBankReturn} from './lines/bank-return';
@@ -9,6 +9,7 @@ import {readJsonLines} from './lines/json-lines';
 import {refusal} from './problems';
 import {NO_HEADER, readingsOf} from './sheets/header';
 import {readTable} from './sheets/read-table';
+import type {RowReader} from './sheets/rows';
 
 /** Refuses a path that is not a readable file; gives its size and its start. */
 async function inspect(path: string): Promise<{size: number; start: string}> {
@@ -27,22 +28,33 @@ async function inspect(path: string): Promise<{size: number; start: string}> {
   }
 }
 
+const LACKS_HEADER =
+  'reads as a record, but its sheet has no header. Repeat the header above it.';
+
 /** A workbook may hold a cover or notes beside its data. */
 async function readTables(
   path: string,
   tables: Table[],
   reading: Reading,
 ): Promise<void> {
-  const outcomes = [];
+  const readers: RowReader[] = [];
+  const headless = new Map<string, Map<number, Row>>();
   for (const table of tables) {
-    const outcome = await readTable(table, reading);
-    outcomes.push(outcome);
-    if (outcome !== 'no header') continue;
-    reading.notes.push(`${table.name} was skipped: it has no known header.`);
+    const read = await readTable(table, reading);
+    if (!(read instanceof Map)) readers.push(read);
+    else if (read.size > 0) headless.set(table.name, read);
   }
-  if (outcomes.includes('read')) return;
-  const why = outcomes.includes('no header') ? NO_HEADER : 'is empty.';
-  throw refusal({file: path}, why);
+  if (readers.length === 0) {
+    throw refusal({file: path}, headless.size > 0 ? NO_HEADER : 'is empty.');
+  }
+  for (const [file, rows] of headless) {
+    // A list that goes on in another sheet would lose those rows.
+    for (const reader of readers) {
+      const row = reader.firstRecordIn(rows);
+      if (row !== undefined) throw refusal({file, row}, LACKS_HEADER);
+    }
+    reading.notes.push(`${file} was skipped: it has no known header.`);
+  }
 }
 
 async function readFile(

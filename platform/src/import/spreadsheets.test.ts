@@ -286,6 +286,41 @@ test.each([
   ]);
 });
 
+/** The sample, after a copy of its sheet that `change` has edited. */
+function twoSheets(change) {
+  const parts = unzipSync(readFileSync(sample('pagamentos.xlsx')));
+  const edited = (name, edit) => strToU8(edit(strFromU8(parts[name])));
+  const [book, links] = ['xl/workbook.xml', 'xl/_rels/workbook.xml.rels'];
+  const type =
+    'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
+  return zipSync({
+    ...parts,
+    'xl/worksheets/more.xml': edited('xl/worksheets/sheet1.xml', change),
+    [book]: edited(book, xml =>
+      xml.replace('<sheets>', '$&<sheet name="Mais" sheetId="9" r:id="more"/>'),
+    ),
+    [links]: edited(links, xml =>
+      xml.replace(
+        '</Relationships>',
+        `<Relationship Id="more" Type="${type}" Target="worksheets/more.xml"/>$&`,
+      ),
+    ),
+  });
+}
+
+test('a sheet with no header is refused if it holds records, and skipped if not', async () => {
+  const rest = twoSheets(xml => xml.replace(/<row r="1".*?<\/row>/, ''));
+  expect(
+    await hall.problemsOf(hall.load(await hall.file('p.xlsx', rest))),
+  ).toEqual([expect.stringMatching(/Mais.*row 2: .*no header/)]);
+
+  const title = '<row r="1"><c r="A1" t="str"><v>Capa</v></c></row>';
+  const cover = twoSheets(xml => xml.replace(/<row.*<\/row>/s, title));
+  const report = await hall.load(await hall.file('p.xlsx', cover));
+  expect(report.notes).toContainEqual(expect.stringMatching(/Mais.*skipped/));
+  expect(report.payments).toMatchObject({unmatched: 1});
+});
+
 test('a workbook formatted down to its last row is read', async () => {
   const last = '<row r="1048576" ht="12.8"><c r="A1048576" s="0"/></row>';
   const tall = workbookWith(xml => xml.replace('</sheetData>', `${last}$&`));

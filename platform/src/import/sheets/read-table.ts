@@ -20,11 +20,14 @@ function begin(file: string, header: Header, reading: Reading): RowReader {
   return new RowReader(file, header, reading);
 }
 
-/** Finds the header below any title, and reads what follows it. */
+/**
+ * Finds the header below any title, and reads what follows it. With no header,
+ * gives the first rows that are not empty, by number.
+ */
 export async function readTable(
   {name: file, batches}: Table,
   reading: Reading,
-): Promise<'read' | 'empty' | 'no header'> {
+): Promise<RowReader | Map<number, Row>> {
   let reader: RowReader | undefined;
   let nearMiss: {known: number; error: ImportRefused} | undefined;
   let row = 0;
@@ -52,7 +55,7 @@ export async function readTable(
     await reading.intake.drain();
   }
   if (!reader && nearMiss) throw nearMiss.error;
-  if (!reader) return above.size === 0 ? 'empty' : 'no header';
+  if (!reader) return above;
   reader.finish();
-  return 'read';
+  return reader;
 }

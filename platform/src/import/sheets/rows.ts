@@ -114,11 +114,16 @@ export class RowReader {
     }
   }
 
+  /** The number of the first of these rows that would fit under this header. */
+  firstRecordIn(rows: Map<number, Row>): number | undefined {
+    // Any two words make a service.
+    if (this.header.kind === 'services') return undefined;
+    return [...rows].find(([, cells]) => this.isRecord(cells))?.[0];
+  }
+
   /** Sorting a whole sheet moves records above its header, as if a title. */
   checkTitle(above: Map<number, Row>): void {
-    // Any two words make a service.
-    if (this.header.kind === 'services') return;
-    const [row] = [...above].find(([, cells]) => this.isRecord(cells)) ?? [];
+    const row = this.firstRecordIn(above);
     if (row === undefined) return;
     const why =
       'reads as a record, but is above the header. Put the header before the first record.';
