@@ -9,12 +9,15 @@ export function layoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(`(${PROBE.trim().replace(/;$/, '')})()`);
 }
 
+// Frames alone are not enough: React may be drawing, in slices, between them.
 const SETTLE = `(async () => {
   const frame = () => new Promise(requestAnimationFrame);
+  const idle = () => scheduler.postTask(() => {}, {priority: 'background'});
   const state = () => document.body.innerHTML.length;
   for (let calm = 0; calm < 3; ) {
     const before = state();
     await frame();
+    await idle();
     calm = before === state() ? calm + 1 : 0;
   }
 })()`;
