@@ -1,3 +1,5 @@
+import type {Tally} from './tally';
+import {INITIALS_WEIGHTS} from './weights';
 import type {Word} from './words';
 
 export const SHORTEST_ACRONYM = 3;
@@ -5,26 +7,6 @@ export const LONGEST_ACRONYM = 6;
 
 export function initialsOf(words: Word[]): string {
   return words.map(({spelling}) => spelling[0]).join('');
-}
-
-/** A term of its own kind, so that initials never count as a written word. */
-export function acronymTerm(letters: string): string {
-  return `.${letters}`;
-}
-
-/** The initials of each name, and of every run of its words. */
-export function acronymsOf(names: Word[][]): string[] {
-  const acronyms: string[] = [];
-  for (const initials of names.map(initialsOf)) {
-    if (initials.length > 1) acronyms.push(initials);
-    for (let start = 0; start < initials.length; start++) {
-      const longest = Math.min(LONGEST_ACRONYM, initials.length - start);
-      for (let length = SHORTEST_ACRONYM; length <= longest; length++) {
-        acronyms.push(initials.slice(start, start + length));
-      }
-    }
-  }
-  return acronyms.map(acronymTerm);
 }
 
 const CAPITALISED = '[A-ZÀ-Ý][a-zà-ÿ]+';
@@ -36,4 +18,35 @@ const NAME = new RegExp(
 /** Capitalised names in running text, such as "Nota Fiscal de Serviços". */
 export function namesIn(text: string): string[] {
   return text.match(NAME) ?? [];
+}
+
+/**
+ * The initials of every name, in one text. Scanning it is quicker than
+ * indexing each run of letters, nearly all of which nobody will type.
+ */
+export class InitialsIndex {
+  private text = ' ';
+  /** The service of each character. */
+  private readonly owners = [0];
+
+  add(id: number, names: Word[][]): void {
+    for (const name of names) {
+      if (name.length > 1) this.text += `${initialsOf(name)} `;
+    }
+    while (this.owners.length < this.text.length) this.owners.push(id);
+  }
+
+  /** Finds the names, and the runs of their words, with these initials. */
+  weigh(letters: string, tally: Tally): void {
+    const {text} = this;
+    const {length} = letters;
+    if (length < 2 || length > LONGEST_ACRONYM) return;
+    let at = -1;
+    while ((at = text.indexOf(letters, at + 1)) >= 0) {
+      const isWhole = text[at - 1] === ' ' && text[at + length] === ' ';
+      if (!isWhole && length < SHORTEST_ACRONYM) continue;
+      const weight = INITIALS_WEIGHTS[isWhole ? 'whole' : 'part'];
+      tally.raiseTo(this.owners[at] ?? 0, weight);
+    }
+  }
 }

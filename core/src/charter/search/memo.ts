@@ -1,20 +1,29 @@
-const MAX_ENTRIES = 2000;
+const MAX_RECENT = 2000;
 
 /** Remembers answers, since each keystroke repeats most of the one before. */
 export class Memo<Value> {
-  private readonly values = new Map<string, Value>();
+  private readonly kept = new Map<string, Value>();
+  private readonly recent = new Map<string, Value>();
 
-  get(key: string, work: () => Value): Value {
-    let value = this.values.get(key);
+  constructor(private readonly work: (key: string) => Value) {}
+
+  get(key: string): Value {
+    let value = this.kept.get(key) ?? this.recent.get(key);
     if (value === undefined) {
-      if (this.values.size >= MAX_ENTRIES) this.values.clear();
-      value = work();
-      this.values.set(key, value);
+      if (this.recent.size >= MAX_RECENT) this.recent.clear();
+      value = this.work(key);
+      this.recent.set(key, value);
     }
     return value;
   }
 
+  /** Works out an answer ahead of need, and never drops it to make room. */
+  keep(key: string): void {
+    this.kept.set(key, this.work(key));
+  }
+
   forget(): void {
-    if (this.values.size > 0) this.values.clear();
+    if (this.kept.size > 0) this.kept.clear();
+    if (this.recent.size > 0) this.recent.clear();
   }
 }

@@ -1,85 +1,110 @@
+import {intersect, type Postings} from './postings';
 import type {Query, Reading} from './readings';
 import type {ServiceIndex} from './service-index';
+import {Tally} from './tally';
+import {SATURATION} from './weights';
 
-export interface Candidate {
-  id: number;
-  score: number;
-}
-
-/** A word counts by its own rarity or, if it is unknown, by its best guess's. */
-function importanceOf(at: number, query: Query, index: ServiceIndex): number {
-  const likeliest = query.readings.find(
-    ({start, length, terms}) =>
-      start <= at &&
-      at < start + length &&
-      terms.every(term => index.postings(term).strengths.size > 0),
-  );
-  if (!likeliest) return 1;
-  return Math.max(...likeliest.terms.map(term => index.postings(term).rarity));
-}
-
-function strengthsOf(
-  {terms}: Reading,
-  index: ServiceIndex,
-): Map<number, number> {
-  return terms
-    .map(term => index.postings(term).strengths)
-    .reduce((held, next) => {
-      const both = new Map<number, number>();
-      held.forEach((strength, id) => {
-        const other = next.get(id);
-        if (other) both.set(id, Math.min(strength, other));
-      });
-      return both;
-    });
-}
-
-interface ScoredWord {
+/** A reading whose terms are all in the charter. */
+interface Match {
+  reading: Reading;
+  holders: Postings;
+  /** Of its terms together. */
+  rarity: number;
+  /** Of its rarest term. */
   importance: number;
-  /** Of its best reading in each service. */
-  strengths: Float32Array;
-}
-
-function sum(numbers: number[]): number {
-  return numbers.reduce((total, number) => total + number, 0);
-}
-
-function applyReading(
-  reading: Reading,
-  words: ScoredWord[],
-  index: ServiceIndex,
-): void {
-  const held = strengthsOf(reading, index);
-  const covered = words.slice(reading.start, reading.start + reading.length);
-  const rarity = sum(reading.terms.map(term => index.postings(term).rarity));
-  const importance = sum(covered.map(word => word.importance));
-  // A common word cannot stand in fully for a rare one.
-  const trust = reading.trust * Math.sqrt(Math.min(1, rarity / importance));
-  for (const {strengths} of covered) {
-    held.forEach((strength, id) => {
-      strengths[id] = Math.max(strengths[id] ?? 0, strength * trust);
-    });
-  }
 }
 
 /** A service gains for each word it holds, and loses for those it lacks. */
-export function scoreServices(query: Query, index: ServiceIndex): Candidate[] {
-  const count = index.entries.length;
-  const words = query.words.map((_, at) => ({
-    importance: importanceOf(at, query, index),
-    strengths: new Float32Array(count),
-  }));
-  for (const reading of query.readings) applyReading(reading, words, index);
-  const candidates: Candidate[] = [];
-  for (let id = 0; id < count; id++) {
-    let score = 0;
-    let coverage = 0;
-    for (const {importance, strengths} of words) {
-      const strength = strengths[id] ?? 0;
-      score += strength * importance;
-      if (strength > 0) coverage += importance;
-    }
-    if (score > 0) candidates.push({id, score: score * Math.sqrt(coverage)});
+export class Scorer {
+  private readonly strengths: Tally;
+  private readonly scores: Tally;
+  private readonly coverage: Float32Array;
+
+  constructor(private readonly index: ServiceIndex) {
+    const {length} = index.entries;
+    this.strengths = new Tally(length);
+    this.scores = new Tally(length);
+    this.coverage = new Float32Array(length);
   }
-  return candidates;
+
+  /** The answer is good until the next call. */
+  score(query: Query): Tally {
+    const {scores, coverage} = this;
+    scores.clear();
+    coverage.fill(0);
+    const matches = this.matchesByWord(query);
+    // A word counts by its own rarity or, if unknown, by its best guess's.
+    const importances = matches.map(found => found[0]?.importance ?? 1);
+    matches.forEach((found, at) => {
+      for (const match of found) {
+        this.offer(match.holders, trustIn(match, importances));
+      }
+      this.countWord(importances[at] ?? 1);
+    });
+    this.weighByCoverage();
+    return scores;
+  }
+
+  private matchesByWord({words, readings}: Query): Match[][] {
+    const matches = words.map((): Match[] => []);
+    for (const reading of readings) {
+      const match = this.matchOf(reading);
+      if (!match) continue;
+      for (let at = 0; at < reading.length; at++) {
+        matches[reading.start + at]?.push(match);
+      }
+    }
+    return matches;
+  }
+
+  private matchOf(reading: Reading): Match | undefined {
+    let holders: Postings | undefined;
+    let rarity = 0;
+    let importance = 0;
+    for (const term of reading.terms) {
+      const postings = this.index.postings(term);
+      if (postings.ids.length === 0) return undefined;
+      const termRarity = this.index.rarity(postings);
+      holders = holders ? intersect(holders, postings) : postings;
+      rarity += termRarity;
+      importance = Math.max(importance, termRarity);
+    }
+    return holders && {reading, holders, rarity, importance};
+  }
+
+  /** Each service keeps the strongest reading of the word in hand. */
+  private offer({ids, weights}: Postings, trust: number): void {
+    for (let at = 0; at < ids.length; at++) {
+      const weight = weights[at] ?? 0;
+      const strength = (trust * weight) / (weight + SATURATION);
+      this.strengths.raiseTo(ids[at] ?? 0, strength);
+    }
+  }
+
+  private countWord(importance: number): void {
+    const {strengths, scores, coverage} = this;
+    for (let at = 0; at < strengths.size; at++) {
+      const id = strengths.ids[at] ?? 0;
+      scores.add(id, (strengths.values[id] ?? 0) * importance);
+      coverage[id] = (coverage[id] ?? 0) + importance;
+    }
+    strengths.clear();
+  }
+
+  private weighByCoverage(): void {
+    const {ids, values, size} = this.scores;
+    for (let at = 0; at < size; at++) {
+      const id = ids[at] ?? 0;
+      values[id] = (values[id] ?? 0) * Math.sqrt(this.coverage[id] ?? 0);
+    }
+  }
+}
+
+/** A common word cannot stand in fully for a rare one. */
+function trustIn({reading, rarity}: Match, importances: number[]): number {
+  let importance = 0;
+  for (let at = 0; at < reading.length; at++) {
+    importance += importances[reading.start + at] ?? 0;
+  }
+  return reading.trust * Math.sqrt(Math.min(1, rarity / importance));
 }

@@ -1,10 +1,9 @@
 import type {Charter, CharterService} from '../schema';
-import {highlight, type Piece} from './highlight';
-import {phrasingOf} from './phrasing';
-import {readLoosely, readQuery, type Query} from './readings';
-import {scoreServices, type Candidate} from './score';
+import {Highlighter, type Piece} from './highlight';
+import {rank} from './rank';
+import {QueryReader, type Query} from './readings';
+import {Scorer} from './score';
 import {ServiceIndex} from './service-index';
-import {synonymsOf} from './synonyms';
 
 export interface Findings {
   /** Best first. */
@@ -27,28 +26,7 @@ export interface Pacing {
   pause(): Promise<void>;
 }
 
-const REREAD_CANDIDATES = 20;
 const MAX_SUGGESTIONS = 5;
-/** A service scoring under this share of the best one is noise. */
-const NOISE = 0.2;
-
-const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score;
-
-function rank(query: Query, index: ServiceIndex): CharterService[] {
-  const scored = scoreServices(query, index);
-  const best = scored.reduce((top, {score}) => Math.max(top, score), 0);
-  const candidates = scored
-    .filter(({score}) => score >= best * NOISE)
-    .sort(bestFirst);
-  const phrasing = phrasingOf(query);
-  for (const candidate of candidates.slice(0, REREAD_CANDIDATES)) {
-    const entry = index.entries[candidate.id];
-    if (entry) candidate.score *= phrasing(entry);
-  }
-  return candidates
-    .sort(bestFirst)
-    .flatMap(({id}) => index.entries[id]?.service ?? []);
-}
 
 async function buildInSlices(
   index: ServiceIndex,
@@ -74,21 +52,22 @@ export function startSearch(
   pacing: Pacing = BETWEEN_TASKS,
 ): CharterSearch {
   const index = new ServiceIndex(services);
-  const {vocabulary} = index;
-  const synonyms = synonymsOf(lexicon, vocabulary);
-  return {
-    ready: buildInSlices(index, pacing),
-    find(text) {
-      const query = readQuery(text, vocabulary, synonyms);
-      const found = rank(query, index);
-      const near =
-        found.length > 0 ? [] : rank(readLoosely(query, vocabulary), index);
-      return {
-        services: found,
-        suggestions: near.slice(0, MAX_SUGGESTIONS),
-        highlight: shown =>
-          highlight(shown, query, spelling => vocabulary.read(spelling)),
-      };
-    },
-  };
+  const reader = new QueryReader(index.vocabulary, lexicon);
+  const scorer = new Scorer(index);
+  const highlighter = new Highlighter(index.vocabulary);
+  const answer = (query: Query): CharterService[] =>
+    rank(query, scorer.score(query), index.entries);
+
+  function find(text: string): Findings {
+    const query = reader.read(text);
+    const found = answer(query);
+    const near = found.length > 0 ? [] : answer(reader.readLoosely(query));
+    return {
+      services: found,
+      suggestions: near.slice(0, MAX_SUGGESTIONS),
+      highlight: highlighter.for(query),
+    };
+  }
+
+  return {ready: buildInSlices(index, pacing), find};
 }

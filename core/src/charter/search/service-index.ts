@@ -1,10 +1,12 @@
 import type {CharterService} from '../schema';
 import {FieldIndex} from './field-index';
-import {acronymsOf, namesIn} from './initials';
+import {InitialsIndex, namesIn} from './initials';
 import {Memo} from './memo';
+import {NO_POSTINGS, rarityOf, takePostings, type Postings} from './postings';
+import {Tally} from './tally';
 import {Vocabulary} from './vocabulary';
-import {FIELD_WEIGHTS, SATURATION} from './weights';
-import {formTerm, wordsIn, type Word} from './words';
+import {FIELD_WEIGHTS} from './weights';
+import {ACRONYM_MARK, FORM_MARK, wordsIn, type Word} from './words';
 
 type Field = keyof typeof FIELD_WEIGHTS;
 
@@ -17,23 +19,8 @@ export interface IndexedService {
   description: Word[];
 }
 
-export interface Postings {
-  /** How well each service, by its position, matches the term: 0 to 1. */
-  strengths: Map<number, number>;
-  /** The term's inverse document frequency. */
-  rarity: number;
-}
-
 /** The slowest terms to look up, and the likeliest to finish a word. */
-const COMMON_TERMS = 400;
-
-function rarityOf(holders: number, total: number): number {
-  return Math.log(1 + (total - holders + 0.5) / (holders + 0.5));
-}
-
-function termAndForm(word: Word): string[] {
-  return [word.term, formTerm(word)];
-}
+const COMMON_TERMS = 2500;
 
 function withoutAddresses(text: string): string {
   return text.replace(/https?:\/\/[^\s)]+/g, ' ');
@@ -47,14 +34,16 @@ function withoutAddresses(text: string): string {
 export class ServiceIndex {
   readonly vocabulary = new Vocabulary();
   readonly entries: IndexedService[];
-  private readonly common = new Map<string, Postings>();
-  private readonly cache = new Memo<Postings>();
+  private readonly cache = new Memo(term => this.lookUp(term));
+  private readonly tally: Tally;
+  private readonly initials = new InitialsIndex();
   private readonly fields = FIELDS.map(name => ({
     name,
-    index: new FieldIndex(),
+    index: new FieldIndex(FIELD_WEIGHTS[name]),
   }));
 
   constructor(services: CharterService[]) {
+    this.tally = new Tally(services.length);
     this.entries = services.map(service => ({
       service,
       title: [],
@@ -67,73 +56,75 @@ export class ServiceIndex {
   *build(): Generator<void> {
     for (const {name, index} of this.fields) {
       for (const [id, entry] of this.entries.entries()) {
-        const terms = this.termsOf(entry, name);
-        if (terms.length > 0) index.add({id, terms: terms.join(' ')});
+        index.add(id, this.readField(id, entry, name));
         this.cache.forget();
         yield;
       }
     }
     for (const term of this.vocabulary.commonest(COMMON_TERMS)) {
-      this.common.set(term, this.lookUp(term));
-      yield;
+      for (const form of this.vocabulary.formsOf(term)) {
+        this.cache.keep(FORM_MARK + form);
+        yield;
+      }
+      this.cache.keep(term);
     }
+    yield* this.vocabulary.prepare();
   }
 
   postings(term: string): Postings {
-    return (
-      this.common.get(term) ?? this.cache.get(term, () => this.lookUp(term))
-    );
+    return this.cache.get(term);
+  }
+
+  rarity({ids}: Postings): number {
+    return rarityOf(ids.length, this.entries.length);
   }
 
   private lookUp(term: string): Postings {
-    const strengths = new Map<number, number>();
-    for (const {name, index} of this.fields) {
-      const hits = index.holdersOf(term);
-      // Dividing takes out the rarity that MiniSearch counted in this field.
-      const weight =
-        FIELD_WEIGHTS[name] / rarityOf(hits.length, index.documentCount);
-      for (const {id, score} of hits) {
-        strengths.set(id, (strengths.get(id) ?? 0) + score * weight);
-      }
+    if (term.startsWith(ACRONYM_MARK)) {
+      this.initials.weigh(term.slice(1), this.tally);
+    } else if (term.startsWith(FORM_MARK)) {
+      for (const {index} of this.fields) index.weigh(term.slice(1), this.tally);
+    } else {
+      return this.lookUpStem(term);
     }
-    strengths.forEach((sum, id) => strengths.set(id, sum / (sum + SATURATION)));
-    return {strengths, rarity: rarityOf(strengths.size, this.entries.length)};
+    return takePostings(this.tally);
   }
 
-  private termsOf(entry: IndexedService, field: Field): string[] {
-    const {
-      title,
-      keywords,
-      description,
-      department,
-      category,
-      steps,
-      requirements,
-    } = entry.service;
+  private lookUpStem(stem: string): Postings {
+    const family = this.vocabulary
+      .formsOf(stem)
+      .map(form => this.postings(FORM_MARK + form));
+    if (family.length <= 1) return family[0] ?? NO_POSTINGS;
+    for (const {ids, weights} of family) {
+      ids.forEach((id, at) => this.tally.add(id, weights[at] ?? 0));
+    }
+    return takePostings(this.tally);
+  }
+
+  private readField(id: number, entry: IndexedService, field: Field): Word[] {
+    const {service} = entry;
     const read = (text: string | null): Word[] =>
       wordsIn(withoutAddresses(text ?? ''), spelling =>
         this.vocabulary.learn(spelling, FIELD_WEIGHTS[field] ** 2),
       );
     switch (field) {
       case 'title':
-        entry.title = read(title);
-        return entry.title.flatMap(termAndForm);
+        entry.title = read(service.title);
+        this.initials.add(id, [entry.title]);
+        return entry.title;
       case 'keywords':
-        entry.keywords = keywords.map(read);
-        return entry.keywords.flat().flatMap(termAndForm);
+        entry.keywords = service.keywords.map(read);
+        this.initials.add(id, entry.keywords);
+        return entry.keywords.flat();
       case 'description':
-        entry.description = read(description);
-        return entry.description.flatMap(termAndForm);
+        entry.description = read(service.description);
+        this.initials.add(id, namesIn(service.description).map(read));
+        return entry.description;
       case 'department':
-        return [department, category].flatMap(read).map(({term}) => term);
+        this.initials.add(id, namesIn(service.department ?? '').map(read));
+        return [service.department, service.category].flatMap(read);
       case 'details':
-        return read([...steps, ...requirements].join(' ')).map(
-          ({term}) => term,
-        );
-      case 'initials': {
-        const names = namesIn(`${description}. ${department ?? ''}`).map(read);
-        return acronymsOf([entry.title, ...entry.keywords, ...names]);
-      }
+        return read([...service.steps, ...service.requirements].join(' '));
     }
   }
 }

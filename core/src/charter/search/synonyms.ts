@@ -1,11 +1,12 @@
 import type {Lexicon} from '../schema';
 import {MUNICIPAL_LEXICON} from './lexicon';
 import type {Vocabulary} from './vocabulary';
-import {wordsIn, type Word} from './words';
+import {wordsIn} from './words';
 
+/** Each expression is given by its terms. */
 interface Synonym {
-  typed: Word[];
-  meanings: Word[][];
+  typed: string[];
+  meanings: string[][];
 }
 
 /** Expressions by their first term. */
@@ -20,14 +21,14 @@ export function synonymsOf(
   for (const group of [...MUNICIPAL_LEXICON, ...cityLexicon]) {
     const expressions = group
       .map(text => wordsIn(text, spelling => vocabulary.learn(spelling, 1)))
-      .filter(words => words.length > 0);
+      .map(words => words.map(({term}) => term))
+      .filter(terms => terms.length > 0);
     for (const typed of expressions) {
-      const first = typed[0]?.term ?? '';
+      const first = typed[0] ?? '';
       const meanings = expressions.filter(other => other !== typed);
-      byFirstTerm.set(first, [
-        ...(byFirstTerm.get(first) ?? []),
-        {typed, meanings},
-      ]);
+      const synonyms = byFirstTerm.get(first) ?? [];
+      synonyms.push({typed, meanings});
+      byFirstTerm.set(first, synonyms);
     }
   }
   return byFirstTerm;

@@ -6,9 +6,11 @@ export const FIELD_WEIGHTS = {
   keywords: 3,
   department: 0.4,
   description: 0.9,
-  initials: 0.8,
   details: 0.3,
 };
+
+/** For the initials of a whole name, and of a run of its words. */
+export const INITIALS_WEIGHTS = {whole: 0.9, part: 0.7};
 
 /** The larger, the more a word gains from being in several fields. */
 export const SATURATION = 2;

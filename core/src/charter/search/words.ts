@@ -7,7 +7,7 @@ export interface Word {
   spelling: string;
   /** Its sound in the singular. */
   form: string;
-  /** What the index holds; shared by a family of words. */
+  /** Its stem, shared by a family of words. */
   term: string;
 }
 
@@ -42,10 +42,10 @@ export function wordOf(spelling: string): Word {
   return {spelling, form, term: stemOf(form)};
 }
 
-/** The index also holds each exact form, to tell "defeso" from "defesa". */
-export function formTerm({form}: Word): string {
-  return `=${form}`;
-}
+/** Starts the term for one exact form, to tell "defeso" from "defesa". */
+export const FORM_MARK = '=';
+/** Starts the term for initials, which never count as a written word. */
+export const ACRONYM_MARK = '.';
 
 export function wordsIn(text: string, read = wordOf): Word[] {
   return spellingsIn(text)
