@@ -72,6 +72,52 @@ test('with no account, a citizen browses, finds a service by ear and shares it',
   await heading(page, 'Pedir isenção do IPTU').waitFor();
 });
 
+test('results come ten at a time, and typing goes on after a scroll', async () => {
+  const page = await openWithNoAccount();
+  const field = page.getByLabel('Buscar serviço');
+  const results = page.getByRole('button', {name: /^Pedir /});
+  await field.pressSequentially('pedir');
+  await page.getByRole('button', {name: 'Ver mais serviços'}).waitFor();
+  expect(await results.count()).toBe(10);
+  await press(page, 'Ver mais serviços');
+  await expect.poll(() => results.count()).toBeGreaterThan(10);
+  await screenshot(page, 'charter-more');
+
+  await field.click();
+  await page.keyboard.press('End');
+  await page.keyboard.type(' poda', {delay: 150});
+  expect(await field.inputValue()).toBe('pedir poda');
+  const first = results.first();
+  expect(await first.getAttribute('aria-label')).toMatch(/poda/);
+  expect((await first.boundingBox()).y).toBeGreaterThan(0);
+});
+
+test('clearing a search returns to the same place in the list', async () => {
+  const page = await openWithNoAccount();
+  const rowInView = () =>
+    page.evaluate(
+      `[400, 430].map(y => document.elementFromPoint(200, y).closest('[role=button]')?.ariaLabel).find(Boolean)`,
+    );
+  await page.mouse.move(200, 400);
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 300);
+        await page.waitForTimeout(200);
+        return rowInView();
+      },
+      {timeout: 30_000},
+    )
+    .toMatch(/^Pedir [m-z]/);
+  const before = await rowInView();
+  await search(page, 'vacina');
+  await page.getByRole('button', {name: /^Tomar vacinas/}).waitFor();
+  await press(page, 'Limpar');
+  await page.getByText('69 serviços').waitFor();
+  await page.waitForTimeout(500);
+  expect(await rowInView()).toBe(before);
+});
+
 test('Recentes lists the opened services, the latest first', async () => {
   const page = await openWithNoAccount();
   for (const title of ['Tomar vacinas', 'Pedir isenção do IPTU']) {

@@ -2,7 +2,6 @@ import {
   type ReactElement,
   type ReactNode,
   useDeferredValue,
-  useEffect,
   useRef,
 } from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,10 +12,12 @@ import {Stack} from '../atoms/Stack';
 import {Banner} from './Banner';
 import {EmptyState, type Props as EmptyProps} from './EmptyState';
 import {listFlow} from './list-flow';
+import {listKeyboard} from './list-keyboard';
 import {ListCell, RowRenderer} from './ListCell';
 import {LoadFailed} from './LoadFailed';
 import {Loading} from './Loading';
 import {type Refreshable, useRefreshControl} from './refresh-control';
+import {useBackToTop} from './use-back-to-top';
 
 export interface Props<Item> extends Refreshable {
   items: readonly Item[];
@@ -44,12 +45,9 @@ export function List<Item>(props: Props<Item>): ReactElement {
   const styles = useStyles();
   const retry = onRetry && {label: t('retry'), onPress: onRetry};
   const list = useRef<FlatList<Item>>(null);
-  const scrolled = useRef(false);
-  useEffect(() => {
-    // Scrolling forces a layout, even to where the list already is.
-    if (!scrolled.current) return;
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [props.topWhen]);
+  const onScroll = useBackToTop(props.topWhen, () =>
+    list.current?.scrollToOffset({offset: 0, animated: false}),
+  );
   // New contents begin as a new list does, not with a whole window of rows.
   const settled = useDeferredValue(props.topWhen) === props.topWhen;
 
@@ -79,18 +77,14 @@ export function List<Item>(props: Props<Item>): ReactElement {
         ListEmptyComponent={placeholder()}
         ListFooterComponent={props.footer ? <>{props.footer}</> : null}
         refreshControl={useRefreshControl(props)}
-        onScroll={event => {
-          scrolled.current = event.nativeEvent.contentOffset.y > 0;
-        }}
+        onScroll={onScroll}
         onEndReached={props.onEndReached}
         // Small batches keep each task short on a slow phone.
         initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={16}
         windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
+        {...listKeyboard}
         contentContainerStyle={styles.content}
       />
     </RowRenderer>

@@ -1,25 +1,42 @@
-import {type ReactElement, useImperativeHandle, useRef, useState} from 'react';
+import {
+  memo,
+  type ReactElement,
+  startTransition,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {IconButton} from '../atoms/IconButton';
 import {Field, type Props as FieldProps} from './Field';
 
-interface Props extends FieldProps {
-  /** What was last typed. It may lag behind the field, and cannot set it. */
-  value: string;
+interface Props extends Omit<FieldProps, 'value'> {
   onChangeText: (text: string) => void;
 }
 
 /** Holds its own text, so a letter shows without waiting for a render. */
-export function SearchField({value, ref, ...field}: Props): ReactElement {
+export const SearchField = memo(function SearchField({
+  defaultValue = '',
+  onChangeText,
+  ref,
+  ...field
+}: Props): ReactElement {
   const {t} = useTranslation();
-  const [initial] = useState(value);
+  // A phone would overwrite the text with a later, lagging default.
+  const [initial] = useState(defaultValue);
+  const [filled, setFilled] = useState(initial !== '');
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput);
 
+  function change(text: string): void {
+    startTransition(() => setFilled(text !== ''));
+    onChangeText(text);
+  }
+
   function clear(): void {
     input.current?.clear();
-    field.onChangeText('');
+    change('');
   }
 
   return (
@@ -34,8 +51,9 @@ export function SearchField({value, ref, ...field}: Props): ReactElement {
       autoCapitalize="none"
       maxLength={100}
       defaultValue={initial}
+      onChangeText={change}
       trailing={
-        value !== '' && (
+        filled && (
           <IconButton
             icon="close"
             tone="secondary"
@@ -47,4 +65,4 @@ export function SearchField({value, ref, ...field}: Props): ReactElement {
       {...field}
     />
   );
-}
+});

@@ -44,7 +44,7 @@ export function WelcomeScreen({
         </Text>
         <SearchField
           label={t('cities.search')}
-          value={text}
+          defaultValue={text}
           onChangeText={setText}
         />
         <CityResults

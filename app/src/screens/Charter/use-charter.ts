@@ -30,12 +30,12 @@ export function useCharter(municipalityId: string): OpenedCharter {
   useEffect(() => void open(), [open, online]);
   useOnForeground(open);
 
-  async function refresh(): Promise<void> {
+  const refresh = useCallback(async () => {
     setRefreshing(true);
     setError(null);
     await open();
     setRefreshing(false);
-  }
+  }, [open]);
 
   return {charter, error, refreshing, refresh};
 }

@@ -17,12 +17,11 @@ function searchOf(charter: CityCharter): CharterSearch {
 
 /** No findings while nothing is typed. They are redone when indexing ends. */
 export function useFindings(
-  charter: CityCharter | undefined,
-  text: string,
+  charter: CityCharter,
+  query: string,
 ): {findings?: Findings; indexing: boolean} {
   const [indexed, setIndexed] = useState<CityCharter>();
   useEffect(() => {
-    if (!charter) return;
     let wanted = true;
     void searchOf(charter).ready.then(() => wanted && setIndexed(charter));
     return () => {
@@ -30,12 +29,11 @@ export function useFindings(
     };
   }, [charter]);
 
-  const query = text.trim();
   const indexing = indexed !== charter;
   return useMemo(
     () => ({
       indexing,
-      findings: charter && query ? searchOf(charter).find(query) : undefined,
+      findings: query ? searchOf(charter).find(query) : undefined,
     }),
     [charter, query, indexing],
   );

@@ -91,7 +91,7 @@ export function LinkCityScreen({
             </Text>
             <SearchField
               label={t('link.search')}
-              value={text}
+              defaultValue={text}
               onChangeText={setText}
             />
           </>

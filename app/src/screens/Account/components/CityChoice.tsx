@@ -33,7 +33,7 @@ export function CityChoice<Typed extends FieldValues, Read>({
         label={t('recover.city')}
         hideLabel={false}
         placeholder={t('cities.search')}
-        value={text}
+        defaultValue={text}
         onChangeText={setText}
         error={code && (field.value ? fieldText(code) : t('recover.noCity'))}
       />

@@ -1,9 +1,11 @@
-import {type ReactElement, startTransition, useState} from 'react';
+import {type ReactElement, startTransition, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SearchField} from '@/components/molecules/SearchField';
 import {space} from '@/theme/tokens';
-import {ServiceList} from './ServiceList';
+import {useCharter} from '../use-charter';
+import {ServiceResults} from './ServiceResults';
+import {ServiceShelf} from './ServiceShelf';
 
 export function CharterBrowser({
   municipalityId,
@@ -11,19 +13,38 @@ export function CharterBrowser({
   municipalityId: string;
 }): ReactElement {
   const {t} = useTranslation('charter');
+  const {charter, ...loading} = useCharter(municipalityId);
   const [query, setQuery] = useState('');
+  // The letter shows at once; results follow, and yield to the next.
+  const search = useCallback(
+    (text: string) => startTransition(() => setQuery(text.trim())),
+    [],
+  );
   return (
     <>
       <View style={styles.search}>
         <SearchField
           label={t('search')}
           placeholder={t('searchHint')}
-          value={query}
-          // The letter shows at once; results follow, and yield to the next.
-          onChangeText={text => startTransition(() => setQuery(text))}
+          onChangeText={search}
         />
       </View>
-      <ServiceList municipalityId={municipalityId} query={query} />
+      {/* Hidden, not removed, so the first letter costs no more than the rest. */}
+      <View style={charter && query ? styles.hidden : styles.shown}>
+        <ServiceShelf
+          municipalityId={municipalityId}
+          charter={charter}
+          {...loading}
+        />
+      </View>
+      {charter && (
+        <ServiceResults
+          municipalityId={municipalityId}
+          charter={charter}
+          error={loading.error}
+          query={query}
+        />
+      )}
     </>
   );
 }
@@ -34,4 +55,6 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
+  shown: {flex: 1},
+  hidden: {display: 'none'},
 });

@@ -46,7 +46,7 @@ export function CityChoice({
           </Text>
           <SearchField
             label={t('cities.search')}
-            value={text}
+            defaultValue={text}
             onChangeText={setText}
           />
         </>

@@ -1,9 +1,9 @@
 import type {CharterService} from '@guiche/core/charter/schema';
 import type {Piece} from '@guiche/core/charter/search/highlight';
-import {type CharterWords, deadlineText} from '@guiche/core/charter/wording';
+import {deadlineText} from '@guiche/core/charter/wording';
 import {memo, type ReactElement} from 'react';
 import {Text as NativeText} from 'react-native';
-import {Card} from '@/components/atoms/Card';
+import {useCardStyles} from '@/components/atoms/Card';
 import {Icon} from '@/components/atoms/Icon';
 import {Stack} from '@/components/atoms/Stack';
 import {Text} from '@/components/atoms/Text';
@@ -12,14 +12,16 @@ import {dotted, spoken} from '@/i18n/format';
 import {makeStyles, useTheme} from '@/theme/theme';
 import {space} from '@/theme/tokens';
 import {fontFamily} from '@/theme/typography';
+import type {RowProps} from '../use-row-props';
 
-interface Props {
+interface Props extends RowProps {
   service: CharterService;
   /** The title, cut where it matches the search. */
   pieces?: Piece[];
-  words: CharterWords;
-  onOpen: (serviceId: string) => void;
 }
+
+/** One element for every row, so that React never draws it again. */
+const CHEVRON = <Icon name="chevron-right" />;
 
 function looksTheSame(a: Props, b: Props): boolean {
   return (
@@ -37,6 +39,7 @@ export const ServiceRow = memo(function ServiceRow({
   onOpen,
 }: Props): ReactElement {
   const styles = useStyles();
+  const {card} = useCardStyles();
   const {cramped} = useTheme();
   const {id, title, category, department, deadline, free} = service;
   const facts = [
@@ -45,31 +48,29 @@ export const ServiceRow = memo(function ServiceRow({
     free && words.free,
   ];
   return (
-    <Card flush>
-      <Touchable
-        label={spoken(title, ...facts)}
-        onPress={() => onOpen(id)}
-        feedback="tint"
-        style={styles.row}>
-        <Stack grow gap="xs">
-          <Text variant="strong" style={pieces && styles.plain}>
-            {pieces?.map(({text, matched}, at) =>
-              matched ? (
-                <NativeText key={at} style={styles.match}>
-                  {text}
-                </NativeText>
-              ) : (
-                text
-              ),
-            ) ?? title}
-          </Text>
-          <Text variant="small" tone="secondary">
-            {dotted(...facts)}
-          </Text>
-        </Stack>
-        {!cramped && <Icon name="chevron-right" />}
-      </Touchable>
-    </Card>
+    <Touchable
+      label={spoken(title, ...facts)}
+      onPress={() => onOpen(id)}
+      feedback="tint"
+      style={[card, styles.row]}>
+      <Stack grow gap="xs">
+        <Text variant="strong" style={pieces && styles.plain}>
+          {pieces?.map(({text, matched}, at) =>
+            matched ? (
+              <NativeText key={at} style={styles.match}>
+                {text}
+              </NativeText>
+            ) : (
+              text
+            ),
+          ) ?? title}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {dotted(...facts)}
+        </Text>
+      </Stack>
+      {!cramped && CHEVRON}
+    </Touchable>
   );
 }, looksTheSame);
 

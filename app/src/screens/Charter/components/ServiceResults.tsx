@@ -1,0 +1,97 @@
+import type {CityCharter} from '@guiche/core/api/charter';
+import type {CharterService} from '@guiche/core/charter/schema';
+import {type ReactElement, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {Button} from '@/components/atoms/Button';
+import {Text} from '@/components/atoms/Text';
+import {EmptyState} from '@/components/molecules/EmptyState';
+import {listKeyboard} from '@/components/molecules/list-keyboard';
+import {Loading} from '@/components/molecules/Loading';
+import {Section} from '@/components/molecules/Section';
+import {useBackToTop} from '@/components/molecules/use-back-to-top';
+import type {ApiError} from '@/services/result';
+import {makeStyles} from '@/theme/theme';
+import {space} from '@/theme/tokens';
+import {useFindings} from '../use-findings';
+import {useRowLimit} from '../use-row-limit';
+import {useRowProps} from '../use-row-props';
+import {CityContacts} from './CityContacts';
+import {KeptCopyNotice} from './KeptCopyNotice';
+import {ServiceRow} from './ServiceRow';
+
+interface Props {
+  municipalityId: string;
+  charter: CityCharter;
+  error: ApiError | null;
+  query: string;
+}
+
+/** Not a FlatList, which would measure every row again at each key. */
+export function ServiceResults({
+  municipalityId,
+  charter,
+  error,
+  query,
+}: Props): ReactElement | null {
+  const {t} = useTranslation('charter');
+  const styles = useStyles();
+  const {findings, indexing} = useFindings(charter, query);
+  const {limit, typing, showMore} = useRowLimit(query);
+  const rowProps = useRowProps(municipalityId);
+  const view = useRef<ScrollView>(null);
+  const onScroll = useBackToTop(query, () =>
+    view.current?.scrollTo({y: 0, animated: false}),
+  );
+  if (!findings) return null;
+
+  const {services, suggestions, highlight} = findings;
+  // Keyed by place, since rewriting a row beats replacing it.
+  const row = (service: CharterService, at: number): ReactElement => (
+    <ServiceRow
+      key={at}
+      service={service}
+      pieces={highlight(service.title)}
+      {...rowProps}
+    />
+  );
+  const none = services.length === 0;
+  return (
+    <ScrollView
+      ref={view}
+      onScroll={onScroll}
+      scrollEventThrottle={50}
+      {...listKeyboard}
+      contentContainerStyle={styles.content}>
+      {error && <KeptCopyNotice error={error} />}
+      <Text variant="small" tone="secondary" aria-live="polite">
+        {indexing ? t('indexing') : t('count', {count: services.length})}
+      </Text>
+      {services.slice(0, limit).map(row)}
+      {!typing && services.length > limit && (
+        <Button variant="secondary" label={t('more')} onPress={showMore} />
+      )}
+      {none && indexing && <Loading />}
+      {none && !indexing && (
+        <EmptyState
+          icon="search-off"
+          title={t('noMatch.title')}
+          message={t('noMatch.message')}
+        />
+      )}
+      {!indexing && suggestions.length > 0 && (
+        <Section title={t('suggestions')}>{suggestions.map(row)}</Section>
+      )}
+      {!indexing && (none || !typing) && <CityContacts city={charter.city} />}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({gutter}) => ({
+  content: {
+    gap: space.sm,
+    paddingHorizontal: gutter,
+    paddingTop: space.md,
+    paddingBottom: space.lg,
+  },
+}));
