@@ -35,6 +35,13 @@ export const syncSlice = createSlice({
     ) {
       state.cityErrors[payload.municipalityId] = payload.error;
     },
+    /** A first sync that is cut short still has its debts' age to show. */
+    debtsArrived(
+      state,
+      {payload}: PayloadAction<{municipalityId: string; at: string}>,
+    ) {
+      state.currentAt[payload.municipalityId] ??= payload.at;
+    },
     citiesCaughtUp(
       state,
       {payload}: PayloadAction<{municipalityIds: string[]; at: string}>,
@@ -52,5 +59,10 @@ export const syncSlice = createSlice({
     }),
 });
 
-export const {networkChanged, checkFinished, cityFailed, citiesCaughtUp} =
-  syncSlice.actions;
+export const {
+  networkChanged,
+  checkFinished,
+  cityFailed,
+  debtsArrived,
+  citiesCaughtUp,
+} = syncSlice.actions;

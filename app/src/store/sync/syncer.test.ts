@@ -94,6 +94,17 @@ test('a failed list keeps its cache and marks only its city', async () => {
   expect(selectLastUpdated(store.getState())).toBe(LATER);
 });
 
+test.each([
+  ['invoices', NOW],
+  ['debts', null],
+])('a first sync that loses its %s has the age %s', async (lost, age) => {
+  const {store} = await openApp({
+    answers: backend =>
+      backend.answer(listRoutes[lost], () => refusal('offline')),
+  });
+  expect(selectLastUpdated(store.getState())).toBe(age);
+});
+
 test('an unreachable city is as old as its last answer', async () => {
   const reachedAt = '2027-03-09T10:00:00.000Z';
   const {store} = await openApp({

@@ -9,7 +9,7 @@ import {selectPhase} from '../session/selectors';
 import type {AppStore} from '../types';
 import {fetchShelf} from './fetch-shelf';
 import {outdatedShelves, type Outdated} from './outdated';
-import {checkFinished, citiesCaughtUp, cityFailed} from './slice';
+import {checkFinished, citiesCaughtUp, cityFailed, debtsArrived} from './slice';
 
 const PARALLEL_LISTS = 4;
 
@@ -55,6 +55,7 @@ export function createSyncer(
   async function refill({key, link, collection}: Outdated): Promise<void> {
     const {municipalityId} = link;
     const edits = getState().records.edits[key];
+    const at = checkedAt;
     const answer = await fetchShelf(call, collection, municipalityId);
     if (selectLink(getState(), municipalityId)?.id !== link.id) return;
     if (!answer.ok) {
@@ -64,6 +65,7 @@ export function createSyncer(
       const version = link.versions[collection];
       const shelf = {...answer.value, version, listed: true};
       dispatch(shelvesFilled([{collection, municipalityId, shelf}]));
+      if (collection === 'debts') dispatch(debtsArrived({municipalityId, at}));
     }
   }
 
