@@ -50,7 +50,7 @@ export const en: Translation<typeof pt> = {
     hint: 'Check the name, or try again later.',
   },
   search: 'Search for a service',
-  searchHint: 'Search in Portuguese',
+  searchHint: 'In Portuguese',
   indexing: 'Getting the search ready; more results may appear.',
   count_one: '1 service',
   count_other: '{{count}} services',
