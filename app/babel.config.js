@@ -1,6 +1,5 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: ['./bundling/direct-imports'],
   // Metro turns `import()` into lazy loading; Jest needs it as `require`.
   env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -19,7 +19,6 @@ const projectFor = platform => ({
   displayName: platform,
   roots: ['<rootDir>/src'],
   moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
-  resolver: '<rootDir>/bundling/jest-resolver.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${SHIPPED_AS_ES_MODULES.join('|')})`,

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-// The package's index would bundle every other kind of chart too.
-import {PieChart} from 'react-native-gifted-charts/dist/PieChart';
+import {PieChart} from 'react-native-gifted-charts';
 import {useTheme} from '@/theme/theme';
 import {size, space} from '@/theme/tokens';
 
