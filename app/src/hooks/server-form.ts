@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef} from 'react';
 import {
   useForm,
@@ -9,6 +8,7 @@ import {
 import type * as z from 'zod';
 import {problemText} from '@/i18n/messages';
 import type {ApiError, ErrorCode, Result} from '@/services/result';
+import {schemaResolver} from './schema-resolver';
 
 interface Options<Typed extends FieldValues, Read> {
   schema: z.ZodType<Read, Typed>;
@@ -32,7 +32,7 @@ export function useServerForm<
   Read extends FieldValues,
 >({schema, blank, blame, unanswered, send}: Options<Typed, Read>) {
   const form = useForm<Typed, unknown, Read>({
-    resolver: zodResolver(schema),
+    resolver: schemaResolver(schema),
     defaultValues: blank as DefaultValues<Typed>,
   });
   const names = Object.keys(blank) as Path<Typed>[];
