@@ -8,31 +8,19 @@ const require = createRequire(import.meta.url);
 const INTER = {regular: '400Regular', semibold: '600SemiBold', bold: '700Bold'};
 const MATERIAL = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
-// Latin with its accents, ẽ and ỹ of indigenous names, and punctuation.
 // The system's font draws anything else.
-const TEXT_RANGES = [
-  [0x20, 0x17f],
-  [0x300, 0x327],
-  [0x1ebc, 0x1ebd],
-  [0x1ef8, 0x1ef9],
-  [0x2010, 0x203a],
-  [0x20ac, 0x20ac],
-  [0x2116, 0x2116],
-  [0x2190, 0x2193],
-  [0x2212, 0x2212],
-];
+const LATIN_1 = Array.from({length: 0xe0}, (_, index) => 0x20 + index);
+const INDIGENOUS_LETTERS = 'ẼẽĨĩŨũỸỹ';
+const LOOSE_ACCENTS = '\u0300\u0301\u0302\u0303\u0308\u0327';
+const PUNCTUATION = '\u2010\u2011\u202f–—‘’“”•…‹›€№←→−';
 
-// What text gets by default, and tabular figures. The rest are alternative
-// letter shapes that nothing asks for.
-const FEATURES = 'calt ccmp kern liga locl mark mkmk tnum'.split(' ');
+// What text needs, and tabular figures. Contextual alternates are a fifth of
+// the font, and would draw the x of a code such as 4x2 as a times sign.
+const FEATURES = 'ccmp kern liga locl mark mkmk tnum'.split(' ');
 
-function codePointsIn([first, last]) {
-  return Array.from({length: last - first + 1}, (_, index) => first + index);
-}
-
-async function subset(source, codePoints, options) {
+async function subset(source, text, options) {
   const font = await readFile(require.resolve(source));
-  return subsetFont(font, String.fromCodePoint(...codePoints), options);
+  return subsetFont(font, text, options);
 }
 
 function usedGlyphs() {
@@ -47,7 +35,12 @@ export async function subsetFonts(folder) {
   const write = (name, content) => writeFile(new URL(name, folder), content);
   await mkdir(folder, {recursive: true});
 
-  const text = TEXT_RANGES.flatMap(codePointsIn);
+  const text = [
+    String.fromCodePoint(...LATIN_1),
+    INDIGENOUS_LETTERS,
+    LOOSE_ACCENTS,
+    PUNCTUATION,
+  ].join('');
   for (const [name, weight] of Object.entries(INTER)) {
     const source = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
     await write(
@@ -59,7 +52,7 @@ export async function subsetFonts(folder) {
   const glyphs = usedGlyphs();
   const icons = await subset(
     `${MATERIAL}/Fonts/MaterialIcons.ttf`,
-    Object.values(glyphs),
+    String.fromCodePoint(...Object.values(glyphs)),
     {noLayoutClosure: true},
   );
   await write('icons.ttf', icons);
