@@ -38,11 +38,15 @@ async function buildIfStale(
   writeFileSync(stamp, digest);
 }
 
-await buildIfStale('app/dist/web', ['app', 'core', 'scripts'], () => {
-  run('node scripts/generate.mjs', 'app');
-  run('expo export --platform web --output-dir dist/web', 'app');
-  compressWebFiles('app/dist/web');
-});
+await buildIfStale(
+  'app/dist/web',
+  ['app', 'app/.env', 'core', 'scripts'],
+  () => {
+    run('node scripts/generate.mjs', 'app');
+    run('expo export --platform web --output-dir dist/web', 'app');
+    compressWebFiles('app/dist/web');
+  },
+);
 
 await buildIfStale(
   'cli/dist/guiche.js',
