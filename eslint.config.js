@@ -74,7 +74,16 @@ export default defineConfig(
   {
     files: ['{core,app}/src/**'],
     ignores: TESTS,
-    rules: {'no-restricted-properties': ['error', ...missingFromHermes]},
+    rules: {
+      'no-restricted-properties': ['error', ...missingFromHermes],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[specifiers.length=0]',
+          message: 'Tree shaking may drop this. Import a value and use it.',
+        },
+      ],
+    },
   },
   {
     files: ['app/**'],

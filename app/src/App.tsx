@@ -1,8 +1,7 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {I18nextProvider} from 'react-i18next';
 import {AppFrame} from '@/components/organisms/AppFrame';
 import {RuntimeProvider} from '@/hooks/services';
-import {i18n, setLanguage} from '@/i18n/i18n';
+import {setLanguage} from '@/i18n/i18n';
 import {openAlert} from '@/navigation/open-alert';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import {backend} from '@/services/backend';
@@ -67,10 +66,8 @@ function Root(): ReactNode {
 
 export function App(): ReactNode {
   return (
-    <I18nextProvider i18n={i18n}>
-      <AppFrame onError={reportCrash}>
-        <Root />
-      </AppFrame>
-    </I18nextProvider>
+    <AppFrame onError={reportCrash}>
+      <Root />
+    </AppFrame>
   );
 }

@@ -5,7 +5,7 @@ import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useColorScheme, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import '@/i18n/i18n';
+import {i18n} from '@/i18n/i18n';
 import {fonts} from '@/theme/fonts';
 import {stylePage} from '@/theme/page-style';
 import {shadows} from '@/theme/palette';
@@ -38,7 +38,7 @@ function Column({children}: {children: ReactNode}): ReactElement {
 
 export function AppFrame({onError, children}: Props): ReactElement {
   const theme = themeFor(useColorScheme() === 'dark', useCramped());
-  const {language} = useTranslation().i18n;
+  const {language} = useTranslation('common', {i18n}).i18n;
   const [fontsLoaded, fontError] = useFonts(fonts);
   const ready = fontsLoaded || fontError !== null;
 
