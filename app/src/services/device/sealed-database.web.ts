@@ -35,11 +35,27 @@ export function openSealedDatabase(databaseName: string): SealedStorage {
     return key ?? fresh;
   }
 
+  let batch: {names: string[]; values: Promise<Sealed[]>} | undefined;
+
+  /** Reads asked for together share a transaction: a start makes hundreds. */
+  async function read(name: string): Promise<Sealed | undefined> {
+    if (!batch) {
+      const names: string[] = [];
+      const values = Promise.resolve().then(() => {
+        batch = undefined;
+        return idb.getMany<Sealed>(names, store);
+      });
+      batch = {names, values};
+    }
+    const at = batch.names.push(name) - 1;
+    return (await batch.values)[at];
+  }
+
   return {
     async getItem(name) {
       const [key, sealed] = await Promise.all([
         (readingKey ??= idb.get<CryptoKey>(KEY_NAME, store)),
-        idb.get<Sealed>(name, store),
+        read(name),
       ]);
       if (!sealed) return null;
       if (!key) throw new Error('The storage key is gone');
