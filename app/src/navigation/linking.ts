@@ -1,4 +1,4 @@
-import type {LinkingOptions} from '@react-navigation/native';
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {Platform} from 'react-native';
 import type {NamedRoute} from './features';
 import type {RootParams} from './types';
@@ -12,5 +12,8 @@ export function linkingFor(routes: NamedRoute[]): LinkingOptions<RootParams> {
     enabled: Platform.OS === 'web',
     prefixes: [],
     config: {initialRouteName: routes[0]?.[0], screens},
+    // The root needs no matching, which compiles every path before a start.
+    getStateFromPath: (path, config) =>
+      path === '/' ? undefined : getStateFromPath(path, config),
   };
 }
