@@ -83,7 +83,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
         initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={16}
-        windowSize={7}
+        windowSize={5}
         {...listKeyboard}
         contentContainerStyle={styles.content}
       />
