@@ -35,7 +35,8 @@ export function openSealedDatabase(databaseName: string): SealedStorage {
     return key ?? fresh;
   }
 
-  let batch: {names: string[]; values: Promise<Sealed[]>} | undefined;
+  let batch:
+    {names: string[]; values: Promise<(Sealed | undefined)[]>} | undefined;
 
   /** Reads asked for together share a transaction: a start makes hundreds. */
   async function read(name: string): Promise<Sealed | undefined> {
