@@ -1,7 +1,7 @@
 import {Memo} from './memo';
 import type {Vocabulary} from './vocabulary';
 import {TRUST} from './weights';
-import {ACRONYM_MARK, FORM_MARK, type Word} from './words';
+import {ACRONYM_MARK, FORM_MARK, isStopWord, type Word} from './words';
 
 /** What a typed word may stand for, and how far to believe it. */
 export interface Guess {
@@ -37,7 +37,8 @@ export class Guesser {
 
   /** Far-fetched ones, for suggestions when the sound ones find nothing. */
   looseGuessesFor(word: Word): Guess[] {
-    if (word.form.length < SHORTEST_ROOT) return [];
+    if (word.form.length < SHORTEST_ROOT || isStopWord(word.spelling))
+      return [];
     const slips = word.form.length >= SHORTEST_FOR_TWO_SLIPS ? 3 : 2;
     const start = word.spelling.slice(0, SHORTEST_ROOT - 1);
     return [
@@ -48,6 +49,10 @@ export class Guesser {
 
   private guess(spelling: string, isLast: boolean): Guess[] {
     const {vocabulary} = this;
+    // It is spelt right, so it can only be the start of another word.
+    if (isStopWord(spelling)) {
+      return anyOf(vocabulary.completions(spelling), TRUST.completion);
+    }
     const word = vocabulary.read(spelling);
     const known = vocabulary.knows(word);
     const completions =

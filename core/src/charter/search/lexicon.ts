@@ -28,7 +28,8 @@ MEI, microempreendedor
 abrir empresa, inscrição municipal, cadastro mobiliário
 encerrar, fechar, dar baixa, cancelar
 ambulante, camelô, vendedor de rua
-poste apagado, lâmpada queimada, luz da rua, rua escura, iluminação pública, poste sem luz
+poste apagado, lâmpada queimada, luz da rua, rua escura, iluminação pública, poste sem luz, rua sem luz, falta de luz
+luz, iluminação
 buraco, tapa-buraco, asfalto, pavimentação, recapeamento
 bueiro, boca de lobo, galeria pluvial, ralo da rua
 alagamento, enchente, inundação

@@ -13,6 +13,7 @@ const TITLES = {
   micro: 'Abrir microempresa',
   cras: 'Visitar o Centro de Referência de Assistência Social',
   parcelar: 'Parcelamento de taxas',
+  moradia: 'Programas de habitação',
   animais: 'Adoção de animais',
 };
 
@@ -38,6 +39,11 @@ test.each([
   ['segundavia', 'iptu'],
   ['I.P.T.U.', 'iptu'],
   ['habite-se', 'obra'],
+  ['abite-se', 'obra'],
+  ['habitese', 'obra'],
+  ['habitação', 'moradia'],
+  ['luz', 'luz'],
+  ['rua sem luz', 'luz'],
   ['micro empresa', 'micro'],
   ['cras', 'cras'],
   ['quero parcelar', 'parcelar'],
@@ -62,7 +68,7 @@ test('with no match, near services are suggested', () => {
   expect(suggestions.map(({id}) => id)).toEqual(['luz']);
 });
 
-test.each(['', '?!', 'xkwzqy', '__proto__', 'z'.repeat(5000)])(
+test.each(['', '?!', 'xkwzqy', 'como', 'meu', '__proto__', 'z'.repeat(5000)])(
   'nonsense %# finds nothing',
   text => {
     expect(search.find(text).services).toEqual([]);

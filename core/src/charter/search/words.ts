@@ -12,7 +12,7 @@ export interface Word {
 }
 
 const STOP_WORDS = new Set(
-  `a o as os um uma uns umas de do da dos das em no na nos nas ao aos e ou com
+  `a o as os um uma uns umas de do da dos das em no na nos nas ao aos e ou com sem
   por pelo pela pelos pelas para pra pro que se seu sua seus suas meu minha
   meus minhas me eu como onde qual quais quando sobre quero queria preciso
   gostaria posso faco esta este esse essa ser sao foi ha ja`.split(/\s+/),
@@ -25,6 +25,12 @@ export const WORD = /(?:[0-9A-Za-zªºÀ-ÖØ-öø-ɏ][\u0300-\u036f]*)+/g;
 
 export function isStopWord(spelling: string): boolean {
   return STOP_WORDS.has(spelling);
+}
+
+/** True of "como" and "onde eu": the question has yet to name its subject. */
+export function hasOnlyStopWords(text: string): boolean {
+  const spellings = spellingsIn(text);
+  return spellings.length > 0 && spellings.every(isStopWord);
 }
 
 /** "I.P.T.U." is one word, and "2ª", "2°" and "2a" are the number 2. */
