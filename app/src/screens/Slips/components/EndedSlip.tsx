@@ -27,7 +27,7 @@ export function EndedSlip({
       <Card>
         <SlipSummary slip={slip} />
         <Text variant="small">{t(`ended.${slip.retiredBy ?? 'due'}`)}</Text>
-        <CheckStatus check={check} />
+        <CheckStatus check={check} municipalityId={slip.municipalityId} />
       </Card>
       {!owed && <Banner message={t('ended.nothingOwed')} />}
       {owed && !reissue.underReview && (

@@ -51,7 +51,7 @@ export function PayableSlip({slip, check, back}: Props): ReactElement {
           onPress={() => copy('pixCode')}
         />
         {copied === 'pixCode' && <PixSteps />}
-        <CheckStatus check={check} />
+        <CheckStatus check={check} municipalityId={slip.municipalityId} />
       </Card>
       {demo && (
         <Banner
