@@ -71,6 +71,8 @@ export function useServerForm<
       name,
       enterKeyHint: next ? 'next' : 'go',
       submitBehavior: 'submit',
+      // The same, as a browser knows it.
+      blurOnSubmit: false,
       onSubmitEditing: () => (next ? form.setFocus(next) : void submit()),
     } as const;
   }
