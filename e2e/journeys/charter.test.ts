@@ -81,6 +81,9 @@ test('results come ten at a time, and typing goes on after a scroll', async () =
   expect(await results.count()).toBe(10);
   await press(page, 'Ver mais serviços');
   await expect.poll(() => results.count()).toBeGreaterThan(10);
+  await expect
+    .poll(() => results.nth(10).and(page.locator(':focus')).count())
+    .toBe(1);
   await screenshot(page, 'charter-more');
 
   await field.click();
@@ -116,6 +119,14 @@ test('clearing a search returns to the same place in the list', async () => {
   await page.getByText('69 serviços').waitFor();
   await page.waitForTimeout(500);
   expect(await rowInView()).toBe(before);
+  const widths = await page
+    .getByRole('button', {name: /^Pedir /})
+    .evaluateAll(rows => rows.map(row => row.offsetWidth));
+  expect(new Set(widths)).toEqual(new Set([358]));
+
+  await page.keyboard.type('como');
+  await page.getByText('Continue digitando').waitFor();
+  expect(await heading(page, 'Nenhum serviço encontrado').count()).toBe(0);
 });
 
 test('Recentes lists the opened services, the latest first', async () => {

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
 import {
   Animated,
   Platform,
@@ -6,6 +6,7 @@ import {
   type PressableProps,
   type Role,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import {useReducedMotion} from '@/theme/reduced-motion';
@@ -28,9 +29,11 @@ export interface Props {
   feedback?: 'shrink' | 'tint';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<View>;
 }
 
-type SurfaceProps = Omit<PressableProps, 'style'> & Pick<Props, 'style'>;
+type SurfaceProps = Omit<PressableProps, 'style'> &
+  Pick<Props, 'style' | 'ref'>;
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 

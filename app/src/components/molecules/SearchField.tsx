@@ -36,6 +36,7 @@ export const SearchField = memo(function SearchField({
 
   function clear(): void {
     input.current?.clear();
+    input.current?.focus();
     change('');
   }
 

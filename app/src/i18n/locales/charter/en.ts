@@ -54,6 +54,7 @@ export const en: Translation<typeof pt> = {
   indexing: 'Getting the search ready; more results may appear.',
   count_one: '1 service',
   count_other: '{{count}} services',
+  keepTyping: 'Keep typing what you are looking for.',
   more: 'See more services',
   category: 'Subject',
   allCategories: 'All subjects',

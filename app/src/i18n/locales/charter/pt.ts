@@ -18,6 +18,7 @@ export const pt = {
   indexing: 'Preparando a busca; mais resultados podem aparecer.',
   count_one: '1 serviço',
   count_other: '{{count}} serviços',
+  keepTyping: 'Continue digitando o que você procura.',
   more: 'Ver mais serviços',
   category: 'Assunto',
   allCategories: 'Todos os assuntos',

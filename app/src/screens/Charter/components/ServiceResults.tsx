@@ -1,8 +1,9 @@
 import type {CityCharter} from '@guiche/core/api/charter';
 import type {CharterService} from '@guiche/core/charter/schema';
+import {hasOnlyStopWords} from '@guiche/core/charter/search/words';
 import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, type View} from 'react-native';
 import {Button} from '@/components/atoms/Button';
 import {Text} from '@/components/atoms/Text';
 import {EmptyState} from '@/components/molecules/EmptyState';
@@ -27,6 +28,9 @@ interface Props {
   query: string;
 }
 
+/** Left on the button, a keyboard's focus would skip the rows it added. */
+const takeFocus = (row: View | null): void => row?.focus();
+
 /** Not a FlatList, which would measure every row again at each key. */
 export function ServiceResults({
   municipalityId,
@@ -37,7 +41,7 @@ export function ServiceResults({
   const {t} = useTranslation('charter');
   const styles = useStyles();
   const {findings, indexing} = useFindings(charter, query);
-  const {limit, typing, showMore} = useRowLimit(query);
+  const {limit, firstAdded, typing, showMore} = useRowLimit(query);
   const rowProps = useRowProps(municipalityId);
   const view = useRef<ScrollView>(null);
   const onScroll = useBackToTop(query, () =>
@@ -50,12 +54,16 @@ export function ServiceResults({
   const row = (service: CharterService, at: number): ReactElement => (
     <ServiceRow
       key={at}
+      ref={at === firstAdded ? takeFocus : undefined}
       service={service}
       pieces={highlight(service.title)}
       {...rowProps}
     />
   );
   const none = services.length === 0;
+  const pending = indexing
+    ? 'indexing'
+    : none && hasOnlyStopWords(query) && 'keepTyping';
   return (
     <ScrollView
       ref={view}
@@ -65,24 +73,24 @@ export function ServiceResults({
       contentContainerStyle={styles.content}>
       {error && <KeptCopyNotice error={error} />}
       <Text variant="small" tone="secondary" aria-live="polite">
-        {indexing ? t('indexing') : t('count', {count: services.length})}
+        {pending ? t(pending) : t('count', {count: services.length})}
       </Text>
       {services.slice(0, limit).map(row)}
       {!typing && services.length > limit && (
         <Button variant="secondary" label={t('more')} onPress={showMore} />
       )}
       {none && indexing && <Loading />}
-      {none && !indexing && (
+      {none && !pending && (
         <EmptyState
           icon="search-off"
           title={t('noMatch.title')}
           message={t('noMatch.message')}
         />
       )}
-      {!indexing && suggestions.length > 0 && (
+      {!pending && suggestions.length > 0 && (
         <Section title={t('suggestions')}>{suggestions.map(row)}</Section>
       )}
-      {!indexing && (none || !typing) && <CityContacts city={charter.city} />}
+      {!pending && (none || !typing) && <CityContacts city={charter.city} />}
     </ScrollView>
   );
 }

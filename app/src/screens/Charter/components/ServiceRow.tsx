@@ -1,8 +1,8 @@
 import type {CharterService} from '@guiche/core/charter/schema';
 import type {Piece} from '@guiche/core/charter/search/highlight';
 import {deadlineText} from '@guiche/core/charter/wording';
-import {memo, type ReactElement} from 'react';
-import {Text as NativeText} from 'react-native';
+import {memo, type ReactElement, type Ref} from 'react';
+import {Text as NativeText, type View} from 'react-native';
 import {useCardStyles} from '@/components/atoms/Card';
 import {Icon} from '@/components/atoms/Icon';
 import {Stack} from '@/components/atoms/Stack';
@@ -18,6 +18,7 @@ interface Props extends RowProps {
   service: CharterService;
   /** The title, cut where it matches the search. */
   pieces?: Piece[];
+  ref?: Ref<View>;
 }
 
 /** One element for every row, so that React never draws it again. */
@@ -26,6 +27,7 @@ const CHEVRON = <Icon name="chevron-right" />;
 function looksTheSame(a: Props, b: Props): boolean {
   return (
     a.service === b.service &&
+    a.ref === b.ref &&
     a.words === b.words &&
     a.onOpen === b.onOpen &&
     JSON.stringify(a.pieces) === JSON.stringify(b.pieces)
@@ -37,6 +39,7 @@ export const ServiceRow = memo(function ServiceRow({
   pieces,
   words,
   onOpen,
+  ref,
 }: Props): ReactElement {
   const styles = useStyles();
   const {card} = useCardStyles();
@@ -49,6 +52,7 @@ export const ServiceRow = memo(function ServiceRow({
   ];
   return (
     <Touchable
+      ref={ref}
       label={spoken(title, ...facts)}
       onPress={() => onOpen(id)}
       feedback="tint"
@@ -76,6 +80,8 @@ export const ServiceRow = memo(function ServiceRow({
 
 const useStyles = makeStyles(({colors, inset}) => ({
   row: {
+    // A browser's button would shrink to its text.
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
