@@ -29,7 +29,7 @@ export function CharterBrowser({
           onChangeText={search}
         />
       </View>
-      {/* Hidden, not removed, so the first letter costs no more than the rest. */}
+      {/* Hidden, not removed, so clearing the search returns to the same row. */}
       <View style={charter && query ? styles.hidden : styles.shown}>
         <ServiceShelf
           municipalityId={municipalityId}
