@@ -22,7 +22,7 @@ import {useBackToTop} from './use-back-to-top';
 export interface Props<Item> extends Refreshable {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement | null;
-  keyOf?: (item: Item, at: number) => string;
+  keyOf?: (item: Item) => string;
   loading?: boolean;
   error?: string | null;
   onRetry?: () => void;
